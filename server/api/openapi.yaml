@@ -1,0 +1,497 @@
+openapi: 3.0.3
+info:
+  title: Crownline API
+  version: 1.0.0
+  description: |
+    Times are integer milliseconds since the Unix epoch. Every error has the `Error` shape.
+
+    Operations need the session token as a Bearer header unless they declare `security: []`. Any
+    authenticated response may carry a renewed token in the `X-Session-Token` header, which the
+    client stores in place of its own. A token expires after 90 days without use.
+
+    A request body is limited to 16 KiB unless the operation sets `x-max-body-bytes`. Each tag is
+    one Go package of the server.
+security:
+  - sessionToken: []
+paths:
+  /auth/code:
+    post:
+      tags: [auth]
+      operationId: requestCode
+      summary: Email a six-digit sign-in code, valid for 10 minutes
+      description: A new code replaces the earlier one for that address.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CodeRequest' }
+      responses:
+        '204': { description: The mail is queued. }
+        default: { $ref: '#/components/responses/Failure' }
+  /auth/verify:
+    post:
+      tags: [auth]
+      operationId: verifyCode
+      summary: Exchange a sign-in code for a session token
+      description: |
+        Creates the account on first use. A wrong, used or expired code, or a sixth attempt, is 401
+        `invalid_code`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CodeVerification' }
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Failure' }
+  /auth/sign-out:
+    post:
+      tags: [auth]
+      operationId: signOut
+      summary: End this session, with its renewed tokens and its tile tokens
+      responses:
+        '204': { description: The session has ended. }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /me:
+    get:
+      tags: [account]
+      operationId: getMe
+      summary: Get the signed-in account
+      responses:
+        '200':
+          description: The account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Failure' }
+    patch:
+      tags: [account]
+      operationId: updateMe
+      summary: Set the name or role, or accept the disclaimer
+      description: The trial starts when the account first takes the pilot role.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UserUpdate' }
+      responses:
+        '200':
+          description: The updated account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [account]
+      operationId: deleteMe
+      summary: Delete the account with all its records, files and sessions
+      responses:
+        '204': { description: The account is deleted. }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/trial:
+    post:
+      tags: [account]
+      operationId: startTrial
+      summary: Start the account's one 7-day trial
+      description: Changes nothing during the trial or with pro. After the trial it is 409 `trial_used`.
+      responses:
+        '200':
+          description: The updated account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /files:
+    post:
+      tags: [files]
+      operationId: uploadFile
+      summary: Store an immutable file of at most 8 MiB
+      description: |
+        Repeating an upload succeeds. Different content under a stored id is 409 `file_conflict`.
+        A file is removed 30 days after the last live record stopped listing it in `fileIds`.
+      x-max-body-bytes: 8404992
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [id, file]
+              properties:
+                id: { $ref: '#/components/schemas/Identifier' }
+                file: { type: string, format: binary }
+      responses:
+        '200':
+          description: The file is stored.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StoredFile' }
+        default: { $ref: '#/components/responses/Failure' }
+  /files/{id}:
+    get:
+      tags: [files]
+      operationId: downloadFile
+      summary: Get a file's content
+      parameters:
+        - { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Identifier' } }
+      responses:
+        '200':
+          description: The bytes that were uploaded.
+          content:
+            application/octet-stream:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /tile-layers:
+    get:
+      tags: [tiles]
+      operationId: listTileLayers
+      summary: List the map layers that the operator has configured
+      responses:
+        '200':
+          description: The layers.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TileLayerList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /tiles/{layer}/{z}/{x}/{y}:
+    get:
+      tags: [tiles]
+      operationId: getTile
+      summary: Get a 256-pixel Web Mercator raster tile
+      description: Map views cannot send headers, so the URL carries a token that is valid for tiles only.
+      security:
+        - tileToken: []
+      parameters:
+        - { name: layer, in: path, required: true, schema: { $ref: '#/components/schemas/TileLayerId' } }
+        - { name: z, in: path, required: true, schema: { type: integer, minimum: 0, maximum: 22 } }
+        - { name: x, in: path, required: true, schema: { type: integer, minimum: 0 } }
+        - { name: y, in: path, required: true, schema: { type: integer, minimum: 0 } }
+      responses:
+        '200':
+          description: A PNG, JPEG or WebP image.
+          content:
+            image/*:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Failure' }
+  /terrain/{x}/{y}:
+    get:
+      tags: [tiles]
+      operationId: getTerrainTile
+      summary: Get the ground elevations of one Web Mercator tile at zoom 12
+      parameters:
+        - { name: x, in: path, required: true, schema: { type: integer, minimum: 0, maximum: 4095 } }
+        - { name: y, in: path, required: true, schema: { type: integer, minimum: 0, maximum: 4095 } }
+      responses:
+        '200':
+          description: |
+            256 × 256 little-endian Int16 values (131,072 bytes) in metres MSL, row by row from the
+            north-west, each for its pixel's centre. Sea is 0; land below sea level is negative.
+          content:
+            application/octet-stream:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /legal/disclaimer:
+    get:
+      tags: [legal]
+      operationId: getDisclaimer
+      summary: Get the safety disclaimer page
+      security: []
+      responses:
+        '200':
+          description: The page.
+          content:
+            text/html:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Failure' }
+  /legal/terms:
+    get:
+      tags: [legal]
+      operationId: getTerms
+      summary: Get the terms of use and privacy page
+      security: []
+      responses:
+        '200':
+          description: The page.
+          content:
+            text/html:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /healthz:
+    get:
+      tags: [health]
+      operationId: getHealth
+      summary: Check that the process is running
+      security: []
+      responses:
+        '204': { description: The process is running. }
+        default: { $ref: '#/components/responses/Failure' }
+  /readyz:
+    get:
+      tags: [health]
+      operationId: getReadiness
+      summary: Check that PostgreSQL and Redis answer
+      security: []
+      responses:
+        '204': { description: Both answer. }
+        default: { $ref: '#/components/responses/Failure' }
+  /metrics:
+    get:
+      tags: [health]
+      operationId: getMetrics
+      summary: Get Prometheus metrics
+      security:
+        - metricsToken: []
+      responses:
+        '200':
+          description: The Prometheus text format.
+          content:
+            text/plain:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /{recordType}:
+    get:
+      tags: [records]
+      operationId: listRecords
+      summary: List the records of one type that changed after a cursor, tombstones included
+      parameters:
+        - { name: recordType, in: path, required: true, schema: { $ref: '#/components/schemas/RecordType' } }
+        - name: since
+          in: query
+          description: The `cursor` of the previous page. Omit it or send 0 to start from the beginning.
+          schema: { type: integer, format: int64, minimum: 0 }
+        - name: limit
+          in: query
+          description: The largest number of records in the page; 200 when omitted.
+          schema: { type: integer, minimum: 1, maximum: 200 }
+      responses:
+        '200':
+          description: One page, in commit order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RecordPage' }
+        default: { $ref: '#/components/responses/Failure' }
+  /{recordType}/{id}:
+    put:
+      tags: [records]
+      operationId: putRecord
+      summary: Store a record unless the stored version is as new or newer
+      description: |
+        An `updatedAt` over a minute ahead of the server is 422 `clock_ahead`, with `serverTime`.
+        Upload the files in `fileIds` first: an unknown one is 409 `missing_files`, with
+        `missingFileIds`, and the client uploads those again.
+      x-max-body-bytes: 262144
+      parameters:
+        - { name: recordType, in: path, required: true, schema: { $ref: '#/components/schemas/RecordType' } }
+        - { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Identifier' } }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RecordWrite' }
+      responses:
+        '200':
+          description: The stored record, which the loser of a conflict or tie adopts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SyncRecord' }
+        default: { $ref: '#/components/responses/Failure' }
+
+components:
+  securitySchemes:
+    sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }
+    tileToken: { type: apiKey, in: query, name: token }
+    metricsToken: { type: http, scheme: bearer, description: The value of METRICS_TOKEN. }
+
+  responses:
+    Failure:
+      description: The request failed. A 429 also has a `Retry-After` header, in seconds.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+
+  schemas:
+    ErrorCode:
+      type: string
+      description: |
+        400 `invalid_request`; 401 `unauthorized`, `invalid_code`; 403 `forbidden`,
+        `subscription_required`; 404 `not_found`; 409 `conflict`, `file_conflict`, `missing_files`,
+        `trial_used`; 413 `too_large`; 422 `invalid_value`, `clock_ahead`; 429 `rate_limited`;
+        500 `internal`; 503 `unavailable`, `provider_unavailable`.
+      enum:
+        - invalid_request
+        - unauthorized
+        - invalid_code
+        - forbidden
+        - subscription_required
+        - not_found
+        - conflict
+        - file_conflict
+        - missing_files
+        - trial_used
+        - too_large
+        - invalid_value
+        - clock_ahead
+        - rate_limited
+        - internal
+        - unavailable
+        - provider_unavailable
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message: { type: string, description: Technical English for logs and developers. }
+        field: { type: string, description: The parameter or body property at fault. }
+        serverTime: { type: integer, format: int64, description: Set with `clock_ahead`. }
+        missingFileIds:
+          type: array
+          description: Set with `missing_files`.
+          items: { $ref: '#/components/schemas/Identifier' }
+    Identifier:
+      type: string
+      description: An id that the client chooses, unique within its account and type.
+      pattern: '^[A-Za-z0-9][A-Za-z0-9._:-]{0,127}$'
+
+    CodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { type: string, maxLength: 254 }
+    CodeVerification:
+      type: object
+      required: [email, code]
+      properties:
+        email: { type: string, maxLength: 254 }
+        code: { type: string, pattern: '^[0-9]{6}$' }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+
+    Role:
+      type: string
+      enum: [pilot, crew]
+    Entitlement:
+      type: string
+      description: '`none` is an account whose trial has not started or has ended.'
+      enum: [none, trial, pro]
+    User:
+      type: object
+      required:
+        [id, email, displayName, role, entitlement, trialEndsAt, crewAddonSlots, disclaimerAcceptedAt]
+      properties:
+        id: { type: string }
+        email: { type: string }
+        displayName: { type: string, description: Empty until chosen. }
+        role:
+          description: Null until chosen.
+          nullable: true
+          allOf: [{ $ref: '#/components/schemas/Role' }]
+        entitlement: { $ref: '#/components/schemas/Entitlement' }
+        trialEndsAt:
+          type: integer
+          format: int64
+          nullable: true
+          description: Null until the trial starts; in the past once it has ended.
+        crewAddonSlots:
+          type: integer
+          description: Team slots beyond the 4 base slots; one add-on gives 4. A team holds at most 8.
+        disclaimerAcceptedAt: { type: integer, format: int64, nullable: true }
+    UserUpdate:
+      type: object
+      additionalProperties: false
+      properties:
+        displayName: { type: string, minLength: 1, maxLength: 80 }
+        role: { $ref: '#/components/schemas/Role' }
+        disclaimerAccepted:
+          type: boolean
+          description: True records the time of the first acceptance. False changes nothing.
+
+    RecordType:
+      type: string
+      enum: [flights, balloons, cylinders, load-sheets, waypoints, settings, sensitive-areas]
+    RecordBody:
+      type: object
+      description: Opaque to the server. A tombstone's body is stored as an empty object.
+      additionalProperties: true
+      x-go-type: json.RawMessage
+    RecordFileIds:
+      type: array
+      description: |
+        The files that the record needs, such as a flight's track segments. A file is kept as long
+        as any live record of the account lists it. A tombstone's list is stored empty.
+      maxItems: 2000
+      items: { $ref: '#/components/schemas/Identifier' }
+    RecordWrite:
+      type: object
+      required: [updatedAt, deleted, body]
+      properties:
+        updatedAt: { type: integer, format: int64, minimum: 0 }
+        deleted: { type: boolean }
+        body: { $ref: '#/components/schemas/RecordBody' }
+        fileIds: { $ref: '#/components/schemas/RecordFileIds' }
+    SyncRecord:
+      type: object
+      required: [id, updatedAt, deleted, body, fileIds]
+      properties:
+        id: { $ref: '#/components/schemas/Identifier' }
+        updatedAt: { type: integer, format: int64 }
+        deleted: { type: boolean }
+        body: { $ref: '#/components/schemas/RecordBody' }
+        fileIds: { $ref: '#/components/schemas/RecordFileIds' }
+    RecordPage:
+      type: object
+      required: [records, cursor, hasMore]
+      properties:
+        records:
+          type: array
+          items: { $ref: '#/components/schemas/SyncRecord' }
+        cursor: { type: integer, format: int64, description: The next request's `since`. }
+        hasMore: { type: boolean }
+    StoredFile:
+      type: object
+      required: [id, sizeBytes]
+      properties:
+        id: { $ref: '#/components/schemas/Identifier' }
+        sizeBytes: { type: integer }
+
+    TileLayerId:
+      type: string
+      enum: [street, topographic, chart]
+    TileLayer:
+      type: object
+      required: [id, urlTemplate, attribution, minZoom, maxZoom, isOverlay, allowsOffline]
+      properties:
+        id: { $ref: '#/components/schemas/TileLayerId' }
+        urlTemplate:
+          type: string
+          description: |
+            An absolute URL with `{z}`, `{x}` and `{y}`, on the host that the request used. Its tile
+            token lasts at least 30 days, or until sign-out.
+        attribution: { type: string, description: Must be visible on the map. }
+        minZoom: { type: integer }
+        maxZoom: { type: integer }
+        isOverlay: { type: boolean, description: The tiles are transparent and need a base layer. }
+        allowsOffline: { type: boolean, description: The licence permits offline regions. }
+    TileLayerList:
+      type: object
+      required: [layers]
+      properties:
+        layers:
+          type: array
+          items: { $ref: '#/components/schemas/TileLayer' }
+        terrainAttribution: { type: string, description: Absent when no terrain source is configured. }
