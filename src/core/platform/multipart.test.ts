@@ -1,8 +1,10 @@
 import { encodeMultipartBody } from './multipart';
 
-function parseForm(fields: Record<string, string>, bytes: Uint8Array): Promise<FormData> {
+async function parseForm(fields: Record<string, string>, bytes: Uint8Array) {
   const { body, contentType } = encodeMultipartBody(fields, { fieldName: 'file', bytes }, 'b0a1');
-  return new Response(body, { headers: { 'Content-Type': contentType } }).formData();
+  const form = await new Response(body, { headers: { 'Content-Type': contentType } }).formData();
+  // React Native's declaration of the result lacks `get`.
+  return form as FormData;
 }
 
 test('a standard parser reads every byte value of the file', async () => {
