@@ -4,7 +4,7 @@ async function parseForm(fields: Record<string, string>, bytes: Uint8Array) {
   const { body, contentType } = encodeMultipartBody(fields, { fieldName: 'file', bytes }, 'b0a1');
   const form = await new Response(body, { headers: { 'Content-Type': contentType } }).formData();
   // React Native's declaration of the result lacks `get`.
-  return form as FormData;
+  return form as unknown as FormData;
 }
 
 test('a standard parser reads every byte value of the file', async () => {
