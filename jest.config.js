@@ -1,4 +1,4 @@
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' };
 const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/bench'];
 
 /** Tests without React Native run in plain Node, which starts many times faster. */
