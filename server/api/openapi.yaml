@@ -433,7 +433,8 @@ components:
       type: array
       description: |
         The files that the record needs, such as a flight's track segments. A file is kept as long
-        as any live record of the account lists it. A tombstone's list is stored empty.
+        as any live record of the account lists it. Omitting the list keeps the stored one. A
+        tombstone's list is stored empty.
       maxItems: 2000
       items: { $ref: '#/components/schemas/Identifier' }
     RecordWrite:

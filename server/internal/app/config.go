@@ -1,0 +1,39 @@
+package app
+
+import (
+	"fmt"
+
+	"github.com/caarlos0/env/v11"
+
+	"crownline/server/internal/auth"
+	"crownline/server/internal/database"
+	"crownline/server/internal/health"
+	"crownline/server/internal/httpserver"
+	"crownline/server/internal/legal"
+	"crownline/server/internal/tiles"
+	"crownline/server/internal/upstream"
+)
+
+// Config holds every package's settings.
+type Config struct {
+	RedisURL string `env:"REDIS_URL,required,notEmpty"`
+	// RedisPrefix separates the keys, channels and queues of deployments that share a Redis.
+	RedisPrefix string `env:"REDIS_PREFIX" envDefault:"crownline:"`
+
+	Auth     auth.Config
+	Database database.Config
+	Health   health.Config
+	HTTP     httpserver.Config
+	Legal    legal.Config
+	Tiles    tiles.Config
+	Upstream upstream.Config
+}
+
+// LoadConfig reads the settings from environment variables given by name.
+func LoadConfig(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, fmt.Errorf("load configuration: %w", err)
+	}
+	return config, nil
+}
