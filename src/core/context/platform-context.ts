@@ -1,0 +1,6 @@
+import type { PlatformServices } from '@/core/platform/platform-services';
+
+import { createRequiredContext } from './create-required-context';
+
+export const [PlatformContext, usePlatform] =
+  createRequiredContext<PlatformServices>('PlatformContext');
