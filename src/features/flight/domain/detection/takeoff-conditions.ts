@@ -1,0 +1,59 @@
+import { measureMotion, measureWindows } from './measure-motion';
+import { findSampleIndex, type MotionHistory } from './motion-history';
+
+const TAKEOFF_SPEED_MPS = 1.5;
+const TAKEOFF_CLIMB_MPS = 0.5;
+export const TAKEOFF_DURATION_MS = 20_000;
+/** Each half must meet the condition, so that one jump of the position is no takeoff. */
+const TAKEOFF_WINDOWS = { count: 2, durationMs: TAKEOFF_DURATION_MS / 2 };
+/** GPS altitude drifts by tens of metres for this long after the first fix. */
+const GPS_WARM_UP_MS = 60_000;
+
+const MOVEMENT_WINDOW_MS = 20_000;
+const MOVEMENT_STEP_MS = 2_000;
+const MOVEMENT_SPEED_MPS = 0.6;
+const MOVEMENT_CLIMB_MPS = 0.15;
+
+/** Whether the speed was over 1.5 m/s, in one general direction, for the last 20 s. */
+export function hasTakeoffSpeed(history: MotionHistory, timeMs: number): boolean {
+  const [first, second] = measureWindows(history, timeMs, TAKEOFF_WINDOWS) ?? [];
+  if (!first || !second) return false;
+  const keepsDirection = first.eastMps * second.eastMps + first.northMps * second.northMps > 0;
+  return keepsDirection && Math.min(first.speedMps, second.speedMps) > TAKEOFF_SPEED_MPS;
+}
+
+/** Whether the vertical speed was over 0.5 m/s for the last 20 s. */
+export function hasTakeoffClimb(history: MotionHistory, timeMs: number): boolean {
+  const isWarmedUp = timeMs - history.continuousSinceMs >= GPS_WARM_UP_MS;
+  const motions = measureWindows(history, timeMs, TAKEOFF_WINDOWS);
+  return (
+    motions?.every(
+      (motion) => motion.verticalSpeedMps > TAKEOFF_CLIMB_MPS && (motion.isBarometric || isWarmedUp)
+    ) ?? false
+  );
+}
+
+/**
+ * Steps back from `movingAtMs`, a time in the movement, and returns the time of the sample at which
+ * it began, but none before `earliestMs`.
+ */
+export function findMovementStartMs(
+  history: MotionHistory,
+  movingAtMs: number,
+  earliestMs: number
+): number {
+  let startMs = movingAtMs;
+  for (; startMs > earliestMs; startMs -= MOVEMENT_STEP_MS) {
+    const motion = measureMotion(history, startMs + MOVEMENT_WINDOW_MS / 2, MOVEMENT_WINDOW_MS);
+    if (!motion) {
+      startMs -= MOVEMENT_WINDOW_MS / 2;
+      break;
+    }
+    const isMoving =
+      motion.speedMps > MOVEMENT_SPEED_MPS || motion.verticalSpeedMps > MOVEMENT_CLIMB_MPS;
+    if (!isMoving) break;
+  }
+  const boundedMs = Math.max(startMs, earliestMs, history.continuousSinceMs);
+  const nextIndex = findSampleIndex(history.samples, boundedMs - 1) + 1;
+  return history.samples[nextIndex]?.timeMs ?? boundedMs;
+}
