@@ -1,0 +1,17 @@
+import type { AccountContext, AccountResources } from './account-context';
+import { createFlightFeature } from './features/flight';
+import { createSyncFeature } from './features/sync';
+import { createTerrainFeature } from './features/terrain';
+
+/** Builds one account's features in dependency order. Each names the earlier ones that it uses. */
+export function createAccountDependencies(resources: AccountResources) {
+  const sync = createSyncFeature(resources);
+  const context: AccountContext = { ...resources, createRecordRepository: sync.createRepository };
+
+  const terrain = createTerrainFeature(context);
+  const flight = createFlightFeature(context);
+
+  return { userId: context.userId, sync, terrain, flight };
+}
+
+export type AccountDependencies = Readonly<ReturnType<typeof createAccountDependencies>>;
