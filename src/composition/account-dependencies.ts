@@ -1,5 +1,7 @@
 import type { AccountContext, AccountResources } from './account-context';
 import { createFlightFeature } from './features/flight';
+import { createQnhFeature } from './features/qnh';
+import { createRecordingFeature } from './features/recording';
 import { createSyncFeature } from './features/sync';
 import { createTerrainFeature } from './features/terrain';
 
@@ -10,8 +12,10 @@ export function createAccountDependencies(resources: AccountResources) {
 
   const terrain = createTerrainFeature(context);
   const flight = createFlightFeature(context);
+  const qnh = createQnhFeature(context);
+  const recording = createRecordingFeature(context, { terrain, flight, qnh });
 
-  return { userId: context.userId, sync, terrain, flight };
+  return { userId: context.userId, sync, terrain, flight, qnh, recording };
 }
 
 export type AccountDependencies = Readonly<ReturnType<typeof createAccountDependencies>>;
