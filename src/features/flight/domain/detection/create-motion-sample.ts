@@ -30,6 +30,7 @@ export function createMotionSample(fix: LocationFix, flightState: FlightState): 
     lon: fix.lon,
     gpsAltitudeM: fix.altitudeMslM,
     pressureAltitudeM,
+    dopplerSpeedMps: fix.speedMps,
     groundElevationM,
     lowestAglM: altitudeAglM === null ? null : Math.min(altitudeAglM, gpsAglM),
     point: flightState.fixAtMs === fix.timeMs ? createTrackPoint(flightState) : null,

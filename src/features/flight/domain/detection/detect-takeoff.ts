@@ -10,11 +10,11 @@ import {
 
 function findSustainedMovementMs(
   armed: DetectionIn<'armed'>,
-  { history, sample: { timeMs } }: EvidenceContext
+  { history, sample }: EvidenceContext
 ): number | null {
   if (armed.isAfterDrive) return null;
-  const isMet = hasTakeoffSpeed(history, timeMs) || hasTakeoffClimb(history, timeMs);
-  return isMet ? timeMs - TAKEOFF_DURATION_MS / 2 : null;
+  const isMet = hasTakeoffSpeed(history, sample) || hasTakeoffClimb(history, sample);
+  return isMet ? sample.timeMs - TAKEOFF_DURATION_MS / 2 : null;
 }
 
 export function detectTakeoff(

@@ -6,13 +6,14 @@ import {
   type DetectionStep,
   IDLE_DETECTION,
 } from './detection-state';
-import { type EvidenceContext, isVehicleManoeuvre } from './flight-evidence';
+import type { EvidenceContext } from './flight-evidence';
 import {
   appendMotionSample,
   EMPTY_MOTION_HISTORY,
   type MotionHistory,
   type MotionSample,
 } from './motion-history';
+import { isVehicleManoeuvre } from './vehicle-manoeuvre';
 
 /** How long after a landing a new liftoff continues the flight. */
 const LISTENING_DURATION_MS = 3_600_000;

@@ -8,16 +8,17 @@ import {
   type MotionSample,
 } from './motion-history';
 
-/** A vehicle changes its velocity by this much from one window to the next; a balloon cannot. */
-const MANOEUVRE_VELOCITY_CHANGE_MPS = 5;
-const MANOEUVRE_WINDOWS = { count: 2, durationMs: 10_000 };
-
-/** More than GPS altitude wanders on the ground. */
+/** A change of height is clear when it is more than the altitude wanders on the ground. */
 const CLEAR_CLIMB_M = 22;
 const CLEAR_DESCENT_M = 40;
-const CLIMB_DURATIONS_MS = [45_000, 90_000];
+const MIN_CLEAR_RATE_MPS = 0.24;
+/** A receiver that lies in the basket or a car can wander this far with no horizontal movement. */
+const CLEAR_GPS_CHANGE_AT_REST_M = 50;
+const MAX_REST_SPEED_MPS = 0.25;
+const CLIMB_DURATIONS_MS = [45_000, 90_000, 180_000];
 /** Each third of the time must hold this share of the change; a GPS jump falls into one third. */
 const MIN_SHARE_PER_THIRD = 0.12;
+const MAX_SHARE_PER_THIRD = 0.7;
 /** Steeper than roads are. */
 const MIN_FLIGHT_GRADIENT = 0.2;
 
@@ -38,14 +39,6 @@ export interface EvidenceContext {
   readonly manoeuvredAtMs: number | null;
 }
 
-/** Whether the last seconds show the acceleration, braking or turn of a vehicle. */
-export function isVehicleManoeuvre(history: MotionHistory, timeMs: number): boolean {
-  const [first, second] = measureWindows(history, timeMs, MANOEUVRE_WINDOWS) ?? [];
-  if (!first || !second || first.hasRepeatedPosition || second.hasRepeatedPosition) return false;
-  const changeMps = Math.hypot(second.eastMps - first.eastMps, second.northMps - first.northMps);
-  return changeMps > MANOEUVRE_VELOCITY_CHANGE_MPS;
-}
-
 function findSample({ samples, continuousSinceMs }: MotionHistory, timeMs: number) {
   return timeMs < continuousSinceMs ? undefined : samples[findSampleIndex(samples, timeMs)];
 }
@@ -59,6 +52,15 @@ function computeTerrainRiseM(from: MotionSample, to: MotionSample): number | nul
   return to.groundElevationM - from.groundElevationM;
 }
 
+function getClearChangeM(start: MotionSample, end: MotionSample, distanceM: number): number {
+  const durationS = (end.timeMs - start.timeMs) / 1000;
+  const isBarometric = start.pressureAltitudeM !== null && end.pressureAltitudeM !== null;
+  if (!isBarometric && distanceM < MAX_REST_SPEED_MPS * durationS)
+    return CLEAR_GPS_CHANGE_AT_REST_M;
+  const changeM = computeClimbM(start, end) > 0 ? CLEAR_CLIMB_M : CLEAR_DESCENT_M;
+  return Math.max(changeM, MIN_CLEAR_RATE_MPS * durationS);
+}
+
 /** A gradual change of height that is steeper than a road or, with terrain, leaves the ground. */
 function hasClearHeightChange(context: EvidenceContext, durationMs: number): boolean {
   const { history, sample } = context;
@@ -67,18 +69,19 @@ function hasClearHeightChange(context: EvidenceContext, durationMs: number): boo
   const climbM = computeClimbM(start, sample);
   const terrainRiseM = computeTerrainRiseM(start, sample);
   const gainM = climbM - (terrainRiseM ?? 0);
-  const isClear = climbM > 0 ? gainM >= CLEAR_CLIMB_M : Math.max(climbM, gainM) <= -CLEAR_DESCENT_M;
-  if (!isClear) return false;
+  const distanceM = computeDistanceM(start, sample);
+  // Terrain data has errors too, so the altitude itself must change as well as the height over it.
+  const changeM = climbM > 0 ? Math.min(climbM, gainM) : -Math.max(climbM, gainM);
+  if (changeM < getClearChangeM(start, sample, distanceM)) return false;
 
-  const isSteep = Math.abs(climbM) >= MIN_FLIGHT_GRADIENT * computeDistanceM(start, sample);
+  const isSteep = Math.abs(climbM) >= MIN_FLIGHT_GRADIENT * distanceM;
   const leavesTerrain = terrainRiseM !== null && climbM > 0 && isSmoothSince(context, start.timeMs);
   if (!isSteep && !leavesTerrain) return false;
 
   const thirds = measureWindows(history, sample.timeMs, { count: 3, durationMs: durationMs / 3 });
-  const thirdS = durationMs / 3000;
+  const shares = thirds?.map((third) => (third.verticalSpeedMps * durationMs) / 3000 / climbM);
   return (
-    thirds?.every((third) => (third.verticalSpeedMps * thirdS) / climbM >= MIN_SHARE_PER_THIRD) ??
-    false
+    shares?.every((share) => share >= MIN_SHARE_PER_THIRD && share <= MAX_SHARE_PER_THIRD) ?? false
   );
 }
 

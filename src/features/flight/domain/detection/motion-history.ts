@@ -17,6 +17,8 @@ export interface Altitudes {
 /** One fix as received. Smoothed values would lag behind the start and the end of a movement. */
 export interface MotionSample extends LatLon, Altitudes {
   readonly timeMs: number;
+  /** The speed that the receiver measured itself, if any. */
+  readonly dopplerSpeedMps: number | null;
   readonly groundElevationM: number | null;
   /** The lowest height over the terrain that any source gives; null without terrain. */
   readonly lowestAglM: number | null;

@@ -1,12 +1,12 @@
 import { measureMotion, measureWindows } from './measure-motion';
-import { findSampleIndex, type MotionHistory } from './motion-history';
+import { findSampleIndex, type MotionHistory, type MotionSample } from './motion-history';
 
 const TAKEOFF_SPEED_MPS = 1.5;
 const TAKEOFF_CLIMB_MPS = 0.5;
 export const TAKEOFF_DURATION_MS = 20_000;
 /** Each half must meet the condition, so that one jump of the position is no takeoff. */
 const TAKEOFF_WINDOWS = { count: 2, durationMs: TAKEOFF_DURATION_MS / 2 };
-/** GPS altitude drifts by tens of metres for this long after the first fix. */
+/** The GPS position drifts by tens of metres for this long after the first fix. */
 const GPS_WARM_UP_MS = 60_000;
 
 const MOVEMENT_WINDOW_MS = 20_000;
@@ -14,21 +14,34 @@ const MOVEMENT_STEP_MS = 2_000;
 const MOVEMENT_SPEED_MPS = 0.6;
 const MOVEMENT_CLIMB_MPS = 0.15;
 
-/** Whether the speed was over 1.5 m/s, in one general direction, for the last 20 s. */
-export function hasTakeoffSpeed(history: MotionHistory, timeMs: number): boolean {
-  const [first, second] = measureWindows(history, timeMs, TAKEOFF_WINDOWS) ?? [];
+function isWarmedUp(history: MotionHistory, timeMs: number): boolean {
+  return timeMs - history.continuousSinceMs >= GPS_WARM_UP_MS;
+}
+
+/**
+ * Whether the speed was over 1.5 m/s, in one general direction, for the last 20 s. A position that
+ * drifts during the warm-up has no Doppler speed, and its altitude drifts too.
+ */
+export function hasTakeoffSpeed(history: MotionHistory, sample: MotionSample): boolean {
+  const [first, second] = measureWindows(history, sample.timeMs, TAKEOFF_WINDOWS) ?? [];
   if (!first || !second) return false;
   const keepsDirection = first.eastMps * second.eastMps + first.northMps * second.northMps > 0;
-  return keepsDirection && Math.min(first.speedMps, second.speedMps) > TAKEOFF_SPEED_MPS;
+  if (!keepsDirection || Math.min(first.speedMps, second.speedMps) <= TAKEOFF_SPEED_MPS)
+    return false;
+  if (sample.dopplerSpeedMps !== null) return sample.dopplerSpeedMps > TAKEOFF_SPEED_MPS;
+  const isLevel = [first, second].every(
+    (motion) => Math.abs(motion.verticalSpeedMps) <= TAKEOFF_CLIMB_MPS
+  );
+  return isLevel || second.isBarometric || isWarmedUp(history, sample.timeMs);
 }
 
 /** Whether the vertical speed was over 0.5 m/s for the last 20 s. */
-export function hasTakeoffClimb(history: MotionHistory, timeMs: number): boolean {
-  const isWarmedUp = timeMs - history.continuousSinceMs >= GPS_WARM_UP_MS;
-  const motions = measureWindows(history, timeMs, TAKEOFF_WINDOWS);
+export function hasTakeoffClimb(history: MotionHistory, { timeMs }: MotionSample): boolean {
+  const isGpsUsable = isWarmedUp(history, timeMs);
   return (
-    motions?.every(
-      (motion) => motion.verticalSpeedMps > TAKEOFF_CLIMB_MPS && (motion.isBarometric || isWarmedUp)
+    measureWindows(history, timeMs, TAKEOFF_WINDOWS)?.every(
+      (motion) =>
+        motion.verticalSpeedMps > TAKEOFF_CLIMB_MPS && (motion.isBarometric || isGpsUsable)
     ) ?? false
   );
 }

@@ -15,7 +15,7 @@ import {
   createAxisFilter,
 } from './kalman-filter';
 
-const BALLOON_PROCESS_NOISE = 0.05;
+const BALLOON_PROCESS_NOISE = 0.15;
 /** Used once a fix is this far from the prediction, as in a car that brakes or turns. */
 const MANOEUVRE_DISTANCE_M = 15;
 const MANOEUVRE_PROCESS_NOISE = 4;

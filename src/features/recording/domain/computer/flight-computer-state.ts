@@ -6,6 +6,8 @@ import {
 } from '@/features/flight/domain/detection/detection-state';
 import { createDetector } from '@/features/flight/domain/detection/detector';
 import { INITIAL_ESTIMATOR } from '@/features/flight/domain/estimation/estimator';
+import { EMPTY_MEASURED_WIND } from '@/features/prediction/domain/measured-wind';
+import { NO_LANDING_PREDICTION } from '@/features/prediction/domain/predict-landing';
 import { alertRecordSchema, EMPTY_WARNING_LIST } from '@/features/warnings/domain/warning-list';
 
 import type { FlightComputerState } from './flight-computer-types';
@@ -37,6 +39,8 @@ export function createFlightComputerState(): FlightComputerState {
     flightState: null,
     ...summarizeDetection(detector.detection),
     warnings: EMPTY_WARNING_LIST,
+    measuredWind: EMPTY_MEASURED_WIND,
+    landing: NO_LANDING_PREDICTION,
     estimator: INITIAL_ESTIMATOR,
     detector,
   };

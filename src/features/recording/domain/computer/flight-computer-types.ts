@@ -6,6 +6,8 @@ import type {
 import type { Detector } from '@/features/flight/domain/detection/detector';
 import type { Estimator } from '@/features/flight/domain/estimation/estimator';
 import type { FlightState, TerrainLookup } from '@/features/flight/domain/estimation/flight-state';
+import type { MeasuredWind } from '@/features/prediction/domain/measured-wind';
+import type { LandingPrediction } from '@/features/prediction/domain/predict-landing';
 import type { Warning } from '@/features/warnings/domain/warning';
 import type { RaisedWarning, WarningList } from '@/features/warnings/domain/warning-list';
 import type { Qnh } from '@/features/weather/domain/qnh/qnh';
@@ -42,6 +44,8 @@ export interface FlightComputerState {
   /** False until the flight gains height: up to then it may be a drive, and uses no gas. */
   readonly hasClimbed: boolean;
   readonly warnings: WarningList;
+  readonly measuredWind: MeasuredWind;
+  readonly landing: LandingPrediction;
 
   /** The working state of the stages; not for display. */
   readonly estimator: Estimator;

@@ -24,6 +24,7 @@ import type {
   FlightComputerStep,
   FlightSample,
 } from './flight-computer-types';
+import { runPrediction } from './run-prediction';
 
 interface Estimate {
   readonly estimator: Estimator;
@@ -89,6 +90,7 @@ export function processSample(
   const { detector, events } = runDetection(state, sample, estimate);
   const summary = summarizeDetection(detector.detection);
   const isAirborne = summary.phase === 'airborne';
+  const prediction = runPrediction(state, { timeMs, flightState, isAirborne, events }, inputs);
 
   const conditions = [
     ...evaluateSystemWarnings(detector.detection, inputs.qnh, timeMs),
@@ -103,7 +105,7 @@ export function processSample(
   );
 
   return {
-    state: { timeMs, flightState, ...summary, warnings, estimator, detector },
+    state: { timeMs, flightState, ...summary, ...prediction, warnings, estimator, detector },
     events: [...events, ...raised.map((item) => ({ type: 'warningRaised' as const, ...item }))],
   };
 }

@@ -1,0 +1,87 @@
+import { findPartitionIndex } from '@/core/collections/find-partition-index';
+import type { Velocity } from '@/core/geo/local-projection';
+import {
+  interpolateProfile,
+  interpolateVelocity,
+  type WindProfile,
+} from '@/features/weather/domain/wind/wind';
+
+import type { MeasuredWind, WindBin } from './measured-wind';
+
+/** A fixed count keeps the cost of an estimate independent of the size of the profile. */
+const NEIGHBOUR_BIN_COUNT = 12;
+/** A measurement's weight falls with its altitude difference and its age on these scales. */
+const ALTITUDE_SCALE_M = 30;
+const ALTITUDE_POWER = 2;
+const AGE_SCALE_S = 60;
+const AGE_POWER = 1.5;
+
+/** A measurement replaces the forecast up to the first limit and fades out at the second. */
+const TRUSTED_DIFFERENCE_M = { full: 50, none: 200 };
+const TRUSTED_AGE_S = { full: 1_200, none: 5_400 };
+
+export interface WindSources {
+  readonly timeMs: number;
+  readonly measured: MeasuredWind;
+  readonly forecast: WindProfile | null;
+}
+
+export interface WindEstimate extends Velocity {
+  /** From 0, when no measurement is near and recent, to 1, when one replaces the forecast. */
+  readonly measuredShare: number;
+  /** The time of the measurement with the most weight; null when there is none. */
+  readonly measuredAtMs: number | null;
+}
+
+function computeTrust(value: number, limits: { full: number; none: number }): number {
+  return Math.min(1, Math.max(0, (limits.none - value) / (limits.none - limits.full)));
+}
+
+function averageBins(
+  bins: readonly WindBin[],
+  altitudeMslM: number,
+  timeMs: number
+): WindEstimate | null {
+  const middleIndex = findPartitionIndex(bins, (bin) => bin.altitudeMslM < altitudeMslM);
+  const startIndex = Math.max(0, middleIndex - NEIGHBOUR_BIN_COUNT);
+  let eastSum = 0;
+  let northSum = 0;
+  let weightSum = 0;
+  let heaviest: WindBin | undefined;
+  let maxWeight = 0;
+  for (const bin of bins.slice(startIndex, middleIndex + NEIGHBOUR_BIN_COUNT)) {
+    const difference = (bin.altitudeMslM - altitudeMslM) / ALTITUDE_SCALE_M;
+    const age = Math.abs(timeMs - bin.measuredAtMs) / 1000 / AGE_SCALE_S;
+    const weight =
+      bin.weightS / ((1 + difference * difference) ** ALTITUDE_POWER * (1 + age) ** AGE_POWER);
+    eastSum += weight * bin.eastMps;
+    northSum += weight * bin.northMps;
+    weightSum += weight;
+    if (weight > maxWeight) {
+      heaviest = bin;
+      maxWeight = weight;
+    }
+  }
+  if (!heaviest) return null;
+  return {
+    eastMps: eastSum / weightSum,
+    northMps: northSum / weightSum,
+    measuredShare:
+      computeTrust(Math.abs(heaviest.altitudeMslM - altitudeMslM), TRUSTED_DIFFERENCE_M) *
+      computeTrust((timeMs - heaviest.measuredAtMs) / 1000, TRUSTED_AGE_S),
+    measuredAtMs: heaviest.measuredAtMs,
+  };
+}
+
+/**
+ * Returns the velocity of the air at `altitudeMslM`: measured where that is recent and near, else
+ * the forecast, else the nearest measurements. Returns null when no wind is known.
+ */
+export function estimateWind(sources: WindSources, altitudeMslM: number): WindEstimate | null {
+  const measured = averageBins(sources.measured.bins, altitudeMslM, sources.timeMs);
+  if (measured?.measuredShare === 1) return measured;
+  const forecast = sources.forecast && interpolateProfile(sources.forecast, altitudeMslM);
+  if (!forecast) return measured;
+  if (!measured) return { ...forecast, measuredShare: 0, measuredAtMs: null };
+  return { ...measured, ...interpolateVelocity(forecast, measured, measured.measuredShare) };
+}
