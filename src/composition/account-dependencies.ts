@@ -1,21 +1,37 @@
 import type { AccountContext, AccountResources } from './account-context';
 import { createFlightFeature } from './features/flight';
+import { createOfflineFeature } from './features/offline';
 import { createQnhFeature } from './features/qnh';
 import { createRecordingFeature } from './features/recording';
+import { createSettingsFeature } from './features/settings';
 import { createSyncFeature } from './features/sync';
 import { createTerrainFeature } from './features/terrain';
+import { createWarningsFeature } from './features/warnings';
 
 /** Builds one account's features in dependency order. Each names the earlier ones that it uses. */
 export function createAccountDependencies(resources: AccountResources) {
   const sync = createSyncFeature(resources);
   const context: AccountContext = { ...resources, createRecordRepository: sync.createRepository };
 
+  const settings = createSettingsFeature(context);
   const terrain = createTerrainFeature(context);
   const flight = createFlightFeature(context);
   const qnh = createQnhFeature(context);
+  const offline = createOfflineFeature(context);
   const recording = createRecordingFeature(context, { terrain, flight, qnh });
+  const warnings = createWarningsFeature(context, { settings, recording });
 
-  return { userId: context.userId, sync, terrain, flight, qnh, recording };
+  return {
+    userId: context.userId,
+    sync,
+    settings,
+    terrain,
+    flight,
+    qnh,
+    offline,
+    recording,
+    warnings,
+  };
 }
 
 export type AccountDependencies = Readonly<ReturnType<typeof createAccountDependencies>>;

@@ -1,11 +1,10 @@
-import { useState } from 'react';
-
 import { t } from '@/core/i18n/translate';
 
 import { Dialog } from './dialog';
 import { ListRow, type ListRowProps } from './list-row';
 import type { OptionGroupProps } from './option';
 import { RadioRow } from './selection-rows';
+import { useDisclosure } from './use-disclosure';
 
 type PickerRowProps<Value> = OptionGroupProps<Value> &
   Pick<ListRowProps, 'icon' | 'iconColor' | 'subtitle'>;
@@ -18,15 +17,14 @@ export function PickerRow<Value>({
   onChange,
   ...rowProps
 }: PickerRowProps<Value>) {
-  const [isOpen, setIsOpen] = useState(false);
-  const close = () => setIsOpen(false);
+  const { isOpen, open, close } = useDisclosure();
   return (
     <>
       <ListRow
         {...rowProps}
         title={label}
         value={options.find((option) => option.value === value)?.label}
-        onPress={() => setIsOpen(true)}
+        onPress={open}
       />
       {isOpen && (
         <Dialog

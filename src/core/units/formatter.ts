@@ -103,3 +103,10 @@ export function createFormatter(units: UnitPreferences, declinationDeg: number |
     convertFromInput: (quantity, value) => convertFromUnit(value, units[quantity]),
   };
 }
+
+/** Wraps text that needs no conversion, such as a time or a frequency. */
+export function createPlainValue(value: string | null, unit = ''): FormattedValue {
+  if (value === null) return formatUnknown(unit);
+  const text = `${value} ${unit}`.trim();
+  return { value, unit, text, spoken: text };
+}

@@ -1,1 +1,3 @@
-export const logbook = {} as const;
+export const logbook = {
+  empty: { title: 'No flights yet', message: 'Tap Start on the map before you take off.' },
+} as const;

@@ -1,1 +1,31 @@
-export const map = {} as const;
+export const map = {
+  label: 'Map',
+  ownPosition: 'Your position',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  recentre: 'Centre on your position',
+  tilesUnavailable: 'Map unavailable',
+  gps: 'GPS',
+  hourSymbol: 'h',
+  layers: {
+    button: 'Layers',
+    title: 'Map layers',
+    baseLayer: 'Base map',
+    street: 'Street',
+    topographic: 'Topo',
+    chart: 'Chart',
+    trackColor: 'Track colour',
+    altitude: 'Altitude',
+    speed: 'Speed',
+  },
+  fields: {
+    altitudeMsl: { label: 'MSL', name: 'Altitude above sea level' },
+    verticalSpeed: { label: 'Vario', name: 'Vertical speed' },
+    altitudeAgl: { label: 'AGL', name: 'Height above ground' },
+    groundSpeed: { label: 'GS', name: 'Ground speed' },
+    track: { label: 'Track', name: 'Track' },
+    qnh: { label: 'QNH', name: 'QNH' },
+    flightTime: { label: 'Flight', name: 'Flight time' },
+    clock: { label: 'Time', name: 'Time of day' },
+  },
+} as const;

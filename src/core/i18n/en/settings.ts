@@ -1,1 +1,3 @@
-export const settings = {} as const;
+export const settings = {
+  empty: { title: 'Settings', message: 'Units and display options appear here.' },
+} as const;

@@ -1,1 +1,3 @@
-export const team = {} as const;
+export const team = {
+  empty: { title: 'No team yet', message: 'Pilot and crew see each other here.' },
+} as const;

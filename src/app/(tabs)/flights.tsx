@@ -1,0 +1,1 @@
+export { FlightsScreen as default } from '@/features/logbook/presentation/screens/flights-screen';

@@ -1,0 +1,32 @@
+import { cloneElement, type ReactNode } from 'react';
+
+import { FlightContext } from '@/features/flight/presentation/flight-context';
+import { OfflineContext } from '@/features/offline/presentation/offline-context';
+import { RecordingContext } from '@/features/recording/presentation/recording-context';
+import { SettingsContext } from '@/features/settings/presentation/settings-context';
+import { SyncContext } from '@/features/sync/presentation/sync-context';
+import { TerrainContext } from '@/features/terrain/presentation/terrain-context';
+import { WarningsContext } from '@/features/warnings/presentation/warnings-context';
+import { QnhContext } from '@/features/weather/presentation/qnh-context';
+
+import type { AccountDependencies } from './account-dependencies';
+
+interface AccountProvidersProps {
+  readonly account: AccountDependencies;
+  readonly children: ReactNode;
+}
+
+/** Nests one provider per feature around `children`. */
+export function AccountProviders({ account, children }: AccountProvidersProps) {
+  const providers = [
+    <SyncContext key="sync" value={account.sync} />,
+    <SettingsContext key="settings" value={account.settings} />,
+    <TerrainContext key="terrain" value={account.terrain} />,
+    <FlightContext key="flight" value={account.flight} />,
+    <QnhContext key="qnh" value={account.qnh} />,
+    <OfflineContext key="offline" value={account.offline} />,
+    <RecordingContext key="recording" value={account.recording} />,
+    <WarningsContext key="warnings" value={account.warnings} />,
+  ];
+  return providers.reduceRight((inner, provider) => cloneElement(provider, {}, inner), children);
+}

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+
+import { fixedColors } from '@/core/theme/tokens';
+
+const ENVELOPE_PATH =
+  'M0-34C15-34 26-23 26-9 26 4 14 12 6.4 21H-6.4C-14 12-26 4-26-9-26-23-15-34 0-34Z';
+const BASKET_PATH =
+  'M-5.6 22H5.6L4.3 25H-4.3ZM-4 25h1l.4 4h-1zM3 25h1l-.4 4h-1zM-5.2 29H5.2L4.5 35.5H-4.5Z';
+const RIDGE_PATHS = [
+  'M0 262l38-22 26 12 44-30 36 26 30-12 42 24 48-34 34 20 30-14 62 32v76H0z',
+  'M0 286c50-22 96-20 150-6s100 4 140-8 74-4 100 6v62H0z',
+  'M0 300c70-6 110 16 190 12s130-22 200-14v42H0z',
+];
+const RIDGE_OPACITIES = [0.28, 0.55, 1];
+
+function Balloon({
+  transform,
+  opacity = 1,
+}: {
+  readonly transform: string;
+  readonly opacity?: number;
+}) {
+  return (
+    <G transform={transform} opacity={opacity}>
+      <Path d={ENVELOPE_PATH} fill={fixedColors.haze} />
+      <Path d={ENVELOPE_PATH} fill={fixedColors.fabric} transform="scale(0.72 1)" />
+      <Path d={ENVELOPE_PATH} fill={fixedColors.dawn} transform="scale(0.3 1)" />
+      <Path d={BASKET_PATH} fill={fixedColors.fabric} />
+    </G>
+  );
+}
+
+/** Balloons over hills at sunrise. Fills its parent, cropped from the top. */
+export function DawnIllustration() {
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox="0 0 390 340" preserveAspectRatio="xMidYMax slice">
+        <Defs>
+          <LinearGradient id="dawn-sky" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={fixedColors.nightSky} />
+            <Stop offset="0.5" stopColor={fixedColors.sky} />
+            <Stop offset="0.8" stopColor={fixedColors.haze} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="390" height="340" fill="url(#dawn-sky)" />
+        <Circle cx="205" cy="256" r="44" fill={fixedColors.dawn} opacity={0.25} />
+        <Circle cx="205" cy="256" r="26" fill={fixedColors.dawn} />
+        {RIDGE_PATHS.map((path, index) => (
+          <Path key={path} d={path} fill={fixedColors.nightSky} opacity={RIDGE_OPACITIES[index]} />
+        ))}
+        <Balloon transform="translate(310 172) scale(1.5)" />
+        <Balloon transform="translate(132 198) scale(0.48)" opacity={0.9} />
+        <Balloon transform="translate(64 212) scale(0.28)" opacity={0.8} />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/core/components/layout';
+import { StatusPill } from '@/core/components/status-pill';
+import { useIsOnline } from '@/core/context/use-is-online';
+import { t } from '@/core/i18n/translate';
+import { RecordingPills } from '@/features/recording/presentation/components/recording-pills';
+import { useRecording } from '@/features/recording/presentation/recording-context';
+import { WarningBanner } from '@/features/warnings/presentation/components/warning-banner';
+import { QnhFallbackPill } from '@/features/weather/presentation/components/qnh-field';
+
+/** The warning banner and the standing conditions, directly under the instruments. */
+export function Alerts({ showsStatus }: { readonly showsStatus: boolean }) {
+  const isOnline = useIsOnline();
+  return (
+    <>
+      <ActiveWarning />
+      {showsStatus && (
+        <Row wrap gap="xs" style={styles.pills}>
+          <RecordingPills />
+          <QnhFallbackPill />
+          {!isOnline && <StatusPill icon={WifiOff} label={t('common.noConnection')} />}
+        </Row>
+      )}
+    </>
+  );
+}
+
+function ActiveWarning() {
+  const warnings = useRecording((recording) => recording.warnings);
+  const acknowledge = useRecording((recording) => recording.acknowledgeWarning);
+  return <WarningBanner warnings={warnings} onAcknowledge={acknowledge} />;
+}
+
+const styles = StyleSheet.create({ pills: { pointerEvents: 'box-none' } });

@@ -1,0 +1,54 @@
+import { useMemo } from 'react';
+
+import { t } from '@/core/i18n/translate';
+import type { MapLayer } from '@/core/platform/map/map-scene';
+import type { MapInsets, MapViewport } from '@/core/platform/map/map-view';
+import { useRecording } from '@/features/recording/presentation/recording-context';
+import { useSetting } from '@/features/settings/presentation/settings-context';
+
+import { BaseMap } from '../../components/base-map';
+import { createLiveTrackLayerBuilder } from '../../layers/live-track-layer';
+import { createOwnPositionLayer } from '../../layers/own-position-layer';
+import type { MapSheet } from './_map-sheets';
+import type { MapCameraControl } from './_use-map-camera';
+
+interface FlightMapProps {
+  readonly camera: MapCameraControl;
+  readonly insets: MapInsets;
+  readonly viewport: MapViewport | null;
+  readonly onViewportChange: (viewport: MapViewport) => void;
+  readonly onOpenSheet: (sheet: MapSheet) => void;
+}
+
+function useLiveTrackLayers(): MapLayer[] {
+  const [trackColor] = useSetting('trackColor');
+  const liveTrack = useRecording((recording) => recording.liveTrack);
+  const buildLayers = useMemo(() => createLiveTrackLayerBuilder(trackColor), [trackColor]);
+  return useMemo(() => buildLayers(liveTrack), [buildLayers, liveTrack]);
+}
+
+function useOwnPositionLayer(): MapLayer {
+  const flightState = useRecording((recording) => recording.flightState);
+  return useMemo(() => createOwnPositionLayer(flightState), [flightState]);
+}
+
+/** Stacks the features' layers, bottom first. Each hook returns the same layer until it changes. */
+export function FlightMap(props: FlightMapProps) {
+  const {
+    camera: { mapRef, initialCamera, stopFollowing },
+    insets,
+    onViewportChange,
+  } = props;
+  const layers = [...useLiveTrackLayers(), useOwnPositionLayer()];
+  return (
+    <BaseMap
+      ref={mapRef}
+      layers={layers}
+      insets={insets}
+      initialCamera={initialCamera}
+      accessibilityLabel={t('map.label')}
+      onPan={stopFollowing}
+      onViewportChange={onViewportChange}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { getRegionalUnits } from '@/core/units/regional-units';
+import { unitPreferencesSchema } from '@/core/units/units';
+
+export const MAX_DATA_FIELD_COUNT = 8;
+
+export const DATA_FIELD_IDS = [
+  'altitudeMsl',
+  'verticalSpeed',
+  'altitudeAgl',
+  'groundSpeed',
+  'track',
+  'qnh',
+  'flightTime',
+  'clock',
+] as const;
+export type DataFieldId = (typeof DATA_FIELD_IDS)[number];
+
+export const settingsSchema = z.object({
+  units: unitPreferencesSchema,
+  northReference: z.enum(['true', 'magnetic']),
+  theme: z.enum(['system', 'light', 'dark']),
+  outdoorMode: z.boolean(),
+  warningSound: z.boolean(),
+  warningSpeech: z.boolean(),
+  fields: z.array(z.enum(DATA_FIELD_IDS)).max(MAX_DATA_FIELD_COUNT),
+  trackColor: z.enum(['altitude', 'speed']),
+  baseLayer: z.enum(['street', 'topographic', 'chart']),
+});
+export type Settings = Readonly<z.infer<typeof settingsSchema>>;
+
+export function createDefaultSettings(regionCode: string | null): Settings {
+  return {
+    units: getRegionalUnits(regionCode),
+    northReference: 'true',
+    theme: 'system',
+    outdoorMode: false,
+    warningSound: true,
+    warningSpeech: true,
+    fields: [
+      'altitudeMsl',
+      'verticalSpeed',
+      'altitudeAgl',
+      'groundSpeed',
+      'track',
+      'qnh',
+      'flightTime',
+      'clock',
+    ],
+    trackColor: 'altitude',
+    baseLayer: 'street',
+  };
+}

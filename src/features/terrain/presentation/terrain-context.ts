@@ -1,0 +1,5 @@
+import { createRequiredContext } from '@/core/context/create-required-context';
+
+import type { Terrain } from '../domain/terrain';
+
+export const [TerrainContext, useTerrain] = createRequiredContext<Terrain>('TerrainContext');

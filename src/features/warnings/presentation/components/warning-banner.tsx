@@ -1,0 +1,105 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { Column, Row } from '@/core/components/layout';
+import { t } from '@/core/i18n/translate';
+import { fixedColors, radii, sizes, spacing } from '@/core/theme/tokens';
+import { useFormatter } from '@/features/settings/presentation/settings-context';
+
+import type { Warning } from '../../domain/warning';
+import { describeWarning } from '../describe-warning';
+import { WarningIcon } from './warning-icon';
+
+const MAX_FONT_SCALE = 1.2;
+
+interface WarningBannerProps {
+  /** Most urgent first. */
+  readonly warnings: readonly Warning[];
+  readonly onAcknowledge: (warningId: string) => void;
+}
+
+/** Shows the most urgent warning, and how many wait behind it. */
+export function WarningBanner({ warnings, onAcknowledge }: WarningBannerProps) {
+  const format = useFormatter();
+  const [warning] = warnings;
+  if (!warning) return null;
+
+  const { title, detail } = describeWarning(warning, format);
+  const [fill, ink] =
+    warning.severity === 'caution'
+      ? [fixedColors.cautionFill, fixedColors.black]
+      : [fixedColors.warningFill, fixedColors.white];
+  return (
+    <Row role="alert" gap="sm" style={[styles.banner, { backgroundColor: fill }]}>
+      <View style={styles.icon}>
+        <WarningIcon warning={warning} color={ink} size={sizes.iconFlight} />
+      </View>
+      <Column grow>
+        <AppText
+          variant="figure"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={{ color: ink }}
+        >
+          {title}
+        </AppText>
+        <AppText
+          variant="label"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={{ color: ink }}
+        >
+          {detail}
+        </AppText>
+      </Column>
+      <Pressable
+        role="button"
+        aria-label={t('warnings.acknowledgeLabel', { title })}
+        onPress={() => onAcknowledge(warning.id)}
+        style={({ pressed }) => [
+          styles.button,
+          { borderColor: ink, backgroundColor: pressed ? fill : ink },
+        ]}
+      >
+        {({ pressed }) => (
+          <>
+            <AppText
+              variant="figure"
+              maxFontSizeMultiplier={1}
+              style={{ color: pressed ? ink : fill }}
+            >
+              {t('warnings.acknowledge')}
+            </AppText>
+            {warnings.length > 1 && (
+              <AppText
+                variant="caption"
+                maxFontSizeMultiplier={1}
+                style={{ color: pressed ? ink : fill }}
+              >
+                {t('warnings.more', { count: warnings.length - 1 })}
+              </AppText>
+            )}
+          </>
+        )}
+      </Pressable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    padding: spacing.sm,
+    borderRadius: radii.panel,
+    borderWidth: sizes.instrumentBorder,
+    borderColor: fixedColors.ink,
+  },
+  icon: { paddingHorizontal: spacing.xxs },
+  button: {
+    width: sizes.flightTarget,
+    height: sizes.flightTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    borderWidth: sizes.instrumentBorder,
+  },
+});
