@@ -1,0 +1,59 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+
+import type { PlatformServices } from '../platform-services';
+import { createExpoAlarmSound, createExpoSpeech } from './expo-audio-output';
+import { createExpoBarometer } from './expo-barometer';
+import { createExpoBrightness } from './expo-brightness';
+import { createExpoClipboard } from './expo-clipboard';
+import { createExpoDatabaseService } from './expo-database';
+import { createExpoAppState, createExpoNetwork } from './expo-device-state';
+import { createExpoDocumentPicker, createExpoPrint, createExpoShare } from './expo-documents';
+import { createExpoFiles } from './expo-files';
+import { createExpoHaptics } from './expo-haptics';
+import { createExpoKeepAwake } from './expo-keep-awake';
+import { createExpoLinks } from './expo-links';
+import { createExpoLocation } from './expo-location';
+import { createExpoNotifications } from './expo-notifications';
+import { createExpoSecureStorage } from './expo-secure-storage';
+import { GoogleMapView } from './map/google-map-view';
+
+function readApiBaseUrl(): string {
+  const url = process.env.EXPO_PUBLIC_API_URL;
+  if (!url) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+  return url.replace(/\/+$/, '');
+}
+
+/** The phone's services. Call it once, at the module scope of the entry point. */
+export function createExpoPlatform(): PlatformServices {
+  const [{ languageTag, regionCode }] = getLocales();
+  const appState = createExpoAppState();
+
+  return {
+    apiBaseUrl: readApiBaseUrl(),
+    appVersion: Constants.expoConfig?.version ?? '',
+    clock: { nowMs: () => Date.now() },
+    createId: randomUUID,
+    locale: { languageTag, regionCode },
+    appState,
+    network: createExpoNetwork(),
+    location: createExpoLocation(),
+    barometer: createExpoBarometer(),
+    MapView: GoogleMapView,
+    database: createExpoDatabaseService(),
+    files: createExpoFiles(),
+    secureStorage: createExpoSecureStorage(),
+    documentPicker: createExpoDocumentPicker(),
+    print: createExpoPrint(),
+    share: createExpoShare(),
+    clipboard: createExpoClipboard(),
+    notifications: createExpoNotifications({ alarm: 'Flight warnings', notice: 'Updates' }),
+    brightness: createExpoBrightness(appState),
+    speech: createExpoSpeech(),
+    haptics: createExpoHaptics(),
+    alarmSound: createExpoAlarmSound(),
+    keepAwake: createExpoKeepAwake(appState),
+    links: createExpoLinks(),
+  };
+}
