@@ -19,6 +19,8 @@ const AGE_POWER = 1.5;
 /** A measurement replaces the forecast up to the first limit and fades out at the second. */
 const TRUSTED_DIFFERENCE_M = { full: 50, none: 200 };
 const TRUSTED_AGE_S = { full: 1_200, none: 5_400 };
+/** From this share on, a blend is labelled as measured. */
+const MIN_MEASURED_SHARE = 0.5;
 
 export interface WindSources {
   readonly timeMs: number;
@@ -27,6 +29,8 @@ export interface WindSources {
 }
 
 export interface WindEstimate extends Velocity {
+  /** `extrapolated` is the wind of a distant measurement, for lack of a forecast. */
+  readonly source: 'measured' | 'forecast' | 'extrapolated';
   /** From 0, when no measurement is near and recent, to 1, when one replaces the forecast. */
   readonly measuredShare: number;
   /** The time of the measurement with the most weight; null when there is none. */
@@ -63,12 +67,15 @@ function averageBins(
     }
   }
   if (!heaviest) return null;
+  const proximity = computeTrust(
+    Math.abs(heaviest.altitudeMslM - altitudeMslM),
+    TRUSTED_DIFFERENCE_M
+  );
   return {
+    source: proximity >= MIN_MEASURED_SHARE ? 'measured' : 'extrapolated',
     eastMps: eastSum / weightSum,
     northMps: northSum / weightSum,
-    measuredShare:
-      computeTrust(Math.abs(heaviest.altitudeMslM - altitudeMslM), TRUSTED_DIFFERENCE_M) *
-      computeTrust((timeMs - heaviest.measuredAtMs) / 1000, TRUSTED_AGE_S),
+    measuredShare: proximity * computeTrust((timeMs - heaviest.measuredAtMs) / 1000, TRUSTED_AGE_S),
     measuredAtMs: heaviest.measuredAtMs,
   };
 }
@@ -82,6 +89,10 @@ export function estimateWind(sources: WindSources, altitudeMslM: number): WindEs
   if (measured?.measuredShare === 1) return measured;
   const forecast = sources.forecast && interpolateProfile(sources.forecast, altitudeMslM);
   if (!forecast) return measured;
-  if (!measured) return { ...forecast, measuredShare: 0, measuredAtMs: null };
-  return { ...measured, ...interpolateVelocity(forecast, measured, measured.measuredShare) };
+  if (!measured) return { ...forecast, source: 'forecast', measuredShare: 0, measuredAtMs: null };
+  return {
+    ...measured,
+    ...interpolateVelocity(forecast, measured, measured.measuredShare),
+    source: measured.measuredShare >= MIN_MEASURED_SHARE ? 'measured' : 'forecast',
+  };
 }

@@ -4,9 +4,13 @@ import { offsetPosition, projectToLocal } from '@/core/geo/local-projection';
 
 import type { VelocityField } from './drift-model';
 
-/** A step is short enough in time and in height to resolve a wind layer. */
-const MAX_STEP_S = 30;
-const MAX_STEP_HEIGHT_M = 10;
+/** The largest step of the integration, in time and in height. */
+export interface StepLimits {
+  readonly durationS: number;
+  readonly heightM: number;
+}
+
+const FINE_STEPS: StepLimits = { durationS: 30, heightM: 10 };
 
 /** One vertex of a planned altitude profile; the altitude changes linearly between vertices. */
 export interface ScheduleEntry {
@@ -38,7 +42,8 @@ export function advanceTrajectory(
 export function computeTrajectory(
   start: LatLon,
   schedule: readonly ScheduleEntry[],
-  getVelocity: VelocityField
+  getVelocity: VelocityField,
+  limits = FINE_STEPS
 ): TrajectoryPoint[] {
   const [first, ...entries] = schedule;
   if (!first) return [];
@@ -48,7 +53,7 @@ export function computeTrajectory(
     const durationS = entry.elapsedS - point.elapsedS;
     const climbM = entry.altitudeMslM - point.altitudeMslM;
     const stepCount = Math.ceil(
-      Math.max(durationS / MAX_STEP_S, Math.abs(climbM) / MAX_STEP_HEIGHT_M)
+      Math.max(durationS / limits.durationS, Math.abs(climbM) / limits.heightM)
     );
     for (let remainingCount = stepCount - 1; remainingCount >= 0; remainingCount -= 1) {
       const elapsedS = entry.elapsedS - (durationS * remainingCount) / stepCount;

@@ -1,7 +1,7 @@
 import type { LocationFix } from '@/core/platform/location';
 
 import type { FlightState } from '../estimation/flight-state';
-import type { TrackPoint } from './detected-point';
+import type { TrackPoint } from '../track-point';
 import type { MotionSample } from './motion-history';
 
 /** The track keeps the reference altitude, since a guessed QNH can be wrong by 300 m. */

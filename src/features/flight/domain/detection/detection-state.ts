@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { TrackPoint } from './detected-point';
+import type { TrackPoint } from '../track-point';
 
 const altitudesSchema = z.object({
   gpsAltitudeM: z.number().nullable(),

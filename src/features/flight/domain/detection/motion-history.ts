@@ -1,7 +1,7 @@
 import { findPartitionIndex } from '@/core/collections/find-partition-index';
 import type { LatLon } from '@/core/geo/coordinates';
 
-import type { TrackPoint } from './detected-point';
+import type { TrackPoint } from '../track-point';
 
 /** How far a takeoff can be backdated. */
 const HISTORY_DURATION_MS = 300_000;

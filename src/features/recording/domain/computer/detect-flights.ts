@@ -1,6 +1,6 @@
 import { computePressureHpa } from '@/core/atmosphere/standard-atmosphere';
 import type { LocationFix } from '@/core/platform/location';
-import type { TrackPoint } from '@/features/flight/domain/detection/detected-point';
+import type { TrackPoint } from '@/features/flight/domain/track-point';
 import { FALLBACK_QNH } from '@/features/weather/domain/qnh/qnh';
 
 import { createFlightComputerState } from './flight-computer-state';
