@@ -1,4 +1,4 @@
-import { err, errAsync, ok, okAsync, type Result, type ResultAsync, safeTry } from 'neverthrow';
+import { err, errAsync, ok, okAsync, type Result, type ResultAsync } from 'neverthrow';
 
 import type { RecordCollection } from './record-collection';
 import type { LocalRecord } from './record-version';
@@ -26,16 +26,24 @@ function setUploaded(collection: RecordCollection, ids: readonly string[], isUpl
   });
 }
 
+function uploadFile(collection: RecordCollection, server: SyncServer, id: string) {
+  return collection
+    .read((_, files) => (files.needsUpload(id) ? files.get(id) : null))
+    .asyncAndThen((bytes) =>
+      bytes
+        ? server.uploadFile({ id, bytes }).andThen(() => setUploaded(collection, [id], true))
+        : okAsync()
+    );
+}
+
 function sendRecord(collection: RecordCollection, server: SyncServer, record: LocalRecord) {
-  return safeTry(async function* () {
-    for (const id of record.fileIds) {
-      const bytes = yield* collection.read((_, files) => files.needsUpload(id) && files.get(id));
-      if (!bytes) continue;
-      yield* server.uploadFile({ id, bytes });
-      yield* setUploaded(collection, [id], true);
-    }
-    return collection.receive([yield* server.putRecord(collection.type, record)]);
-  });
+  return record.fileIds
+    .reduce<ResultAsync<void, SyncError>>(
+      (previous, id) => previous.andThen(() => uploadFile(collection, server, id)),
+      okAsync()
+    )
+    .andThen(() => server.putRecord(collection.type, record))
+    .andThen((stored) => collection.receive([stored]));
 }
 
 /** Removes the cause of a refusal that the phone can fix. Returns null for any other error. */

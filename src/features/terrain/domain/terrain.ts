@@ -1,4 +1,4 @@
-import { err, ok, ResultAsync, safeTry } from 'neverthrow';
+import { err, ok, type Result, ResultAsync } from 'neverthrow';
 
 import { type AppError, createAppError } from '@/core/errors/app-error';
 import type { BoundingBox, LatLon } from '@/core/geo/coordinates';
@@ -24,6 +24,25 @@ export interface Terrain {
   preloadAround(position: LatLon): void;
   /** Downloads the tiles of `box` to disk. It stops at the first error; a new call resumes. */
   prefetch(box: BoundingBox, options?: PrefetchOptions): ResultAsync<void, AppError>;
+}
+
+async function downloadTiles(
+  repository: TerrainTileRepository,
+  box: BoundingBox,
+  { signal, onProgress }: PrefetchOptions
+): Promise<Result<void, AppError>> {
+  const tileCount = countTiles(box, TERRAIN_ZOOM);
+  if (tileCount > MAX_PREFETCH_TILE_COUNT) {
+    const message = `box covers ${tileCount} tiles; the limit is ${MAX_PREFETCH_TILE_COUNT}`;
+    return err(createAppError('invalidInput', message));
+  }
+  for (const [index, tile] of listTiles(box, TERRAIN_ZOOM).entries()) {
+    if (signal?.aborted) return err(createAppError('cancelled', 'The prefetch was aborted'));
+    const downloaded = await repository.download(tile);
+    if (downloaded.isErr()) return downloaded;
+    onProgress?.(index + 1, tileCount);
+  }
+  return ok();
 }
 
 export function createTerrain(cache: TerrainTileCache, repository: TerrainTileRepository): Terrain {
@@ -77,20 +96,7 @@ export function createTerrain(cache: TerrainTileCache, repository: TerrainTileRe
       }
     },
 
-    prefetch: (box, { signal, onProgress } = {}) =>
-      safeTry(async function* () {
-        const tileCount = countTiles(box, TERRAIN_ZOOM);
-        if (tileCount > MAX_PREFETCH_TILE_COUNT) {
-          const message = `box covers ${tileCount} tiles; the limit is ${MAX_PREFETCH_TILE_COUNT}`;
-          return err(createAppError('invalidInput', message));
-        }
-        for (const [index, tile] of listTiles(box, TERRAIN_ZOOM).entries()) {
-          if (signal?.aborted) return err(createAppError('cancelled', 'The prefetch was aborted'));
-          yield* repository.download(tile);
-          onProgress?.(index + 1, tileCount);
-        }
-        cache.allowRetries();
-        return ok();
-      }),
+    prefetch: (box, options = {}) =>
+      new ResultAsync(downloadTiles(repository, box, options)).andTee(() => cache.allowRetries()),
   };
 }
