@@ -166,7 +166,7 @@ paths:
     get:
       tags: [tiles]
       operationId: getTile
-      summary: Get a 256-pixel Web Mercator raster tile
+      summary: Get a Web Mercator raster tile, to be shown at 256 points
       description: Map views cannot send headers, so the URL carries a token that is valid for tiles only.
       security:
         - tileToken: []

@@ -18,13 +18,19 @@ import (
 const maxTileZoom = 19
 
 var tileRenderers = map[string]func(maptile.Tile) image.Image{
-	"terrarium": world.RenderTerrarium,
+	"terrarium":   world.RenderTerrarium,
+	"street":      world.Street.Render,
+	"topographic": world.Topographic.Render,
+	"chart":       world.Chart.Render,
 }
 
 func getTileEnvironment(baseURL string) map[string]string {
 	environment := map[string]string{}
 	for prefix, layer := range map[string]string{
-		"TILES_TERRAIN_": "terrarium",
+		"TILES_TERRAIN_":     "terrarium",
+		"TILES_STREET_":      "street",
+		"TILES_TOPOGRAPHIC_": "topographic",
+		"TILES_CHART_":       "chart",
 	} {
 		environment[prefix+"URL"] = baseURL + "/tiles/" + layer + "/{z}/{x}/{y}.png"
 		environment[prefix+"ATTRIBUTION"] = "Simulated map"

@@ -85,9 +85,9 @@ func (c *Codes) Send(ctx context.Context, requestID string) error {
 	return c.Sender.Send(ctx, mail.Message{To: email, Subject: "Your Crownline sign-in code", Text: fmt.Sprintf(codeMailText, code)})
 }
 
-// redeem counts the attempt, compares and marks the code used in one autocommitted statement, so
+// Redeem counts the attempt, compares and marks the code used in one autocommitted statement, so
 // that concurrent guesses cannot exceed maxCodeAttempts.
-func (c *Codes) redeem(ctx context.Context, email, code string) error {
+func (c *Codes) Redeem(ctx context.Context, email, code string) error {
 	var isMatch bool
 	err := c.DB.WithContext(ctx).Raw(`
 		UPDATE sign_in_codes SET attempt_count = attempt_count + 1, is_used = (code_hash = ?)

@@ -63,7 +63,7 @@ func (h *Handler) VerifyCode(ctx context.Context, request VerifyCodeRequestObjec
 	if err := h.Limiter.Take(ctx, "verifications-per-client", httpserver.GetClientKey(ctx), h.Config.VerificationsPerClient); err != nil {
 		return nil, err
 	}
-	if err := h.Codes.redeem(ctx, email, request.Body.Code); err != nil {
+	if err := h.Codes.Redeem(ctx, email, request.Body.Code); err != nil {
 		return nil, err
 	}
 	signedIn, err := h.Accounts.GetOrCreate(ctx, email)
