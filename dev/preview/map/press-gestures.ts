@@ -11,6 +11,7 @@ export function listenForPresses(
 ): void {
   let longPressTimer: ReturnType<typeof setTimeout> | undefined;
   let hasLongPressed = false;
+  let pressStartMs = 0;
 
   function reportPress(event: MapMouseEvent | MapTouchEvent, isLongPress: boolean): void {
     if (event.originalEvent.target !== map.getCanvas()) return;
@@ -25,6 +26,7 @@ export function listenForPresses(
   function startLongPress(event: MapMouseEvent | MapTouchEvent): void {
     cancelLongPress();
     hasLongPressed = false;
+    pressStartMs = event.originalEvent.timeStamp;
     longPressTimer = setTimeout(() => {
       hasLongPressed = true;
       reportPress(event, true);
@@ -39,6 +41,8 @@ export function listenForPresses(
     map.on(type, cancelLongPress);
   }
   map.on('click', (event) => {
-    if (!hasLongPressed) reportPress(event, false);
+    // On a busy page the release can be handled before the overdue timer.
+    const isLongPress = event.originalEvent.timeStamp - pressStartMs >= LONG_PRESS_MS;
+    if (!hasLongPressed) reportPress(event, isLongPress);
   });
 }
