@@ -49,9 +49,9 @@ function FlightSection({ controls }: PanelProps) {
   return (
     <section>
       <p>
-        {lat.toFixed(4)}°, {lon.toFixed(4)}° · {Math.round(altitudeMslM)} m ·{' '}
-        {new Date(controls.getNowMs()).toLocaleTimeString()}
+        {lat.toFixed(4)}°, {lon.toFixed(4)}° · {Math.round(altitudeMslM)} m
       </p>
+      <p>Clock: {new Date(controls.getNowMs()).toLocaleTimeString()}</p>
       <h2>Flight</h2>
       <p>Start recording in the app, then fly.</p>
       <div className="buttons">
@@ -90,6 +90,14 @@ function FlightSection({ controls }: PanelProps) {
 
 function DeviceSection({ controls }: PanelProps) {
   const settings = loadDeviceSettings();
+
+  /** As on a phone, the user leaves the app for the system settings and then returns. */
+  function changePermission(name: PermissionName, isGranted: boolean): void {
+    controls.setForeground(false);
+    controls.setPermission(name, isGranted ? 'granted' : 'denied');
+    controls.setForeground(true);
+  }
+
   return (
     <section>
       <h2>Phone</h2>
@@ -110,7 +118,7 @@ function DeviceSection({ controls }: PanelProps) {
           key={name}
           label={label}
           isOn={settings.permissions[name] !== 'denied'}
-          onChange={(isOn) => controls.setPermission(name, isOn ? 'granted' : 'denied')}
+          onChange={(isOn) => changePermission(name, isOn)}
         />
       ))}
     </section>

@@ -2,6 +2,8 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
+import { t } from '@/core/i18n/translate';
+
 import type { PlatformServices } from '../platform-services';
 import { createExpoAlarmSound, createExpoSpeech } from './expo-audio-output';
 import { createExpoBarometer } from './expo-barometer';
@@ -48,7 +50,10 @@ export function createExpoPlatform(): PlatformServices {
     print: createExpoPrint(),
     share: createExpoShare(),
     clipboard: createExpoClipboard(),
-    notifications: createExpoNotifications({ alarm: 'Flight warnings', notice: 'Updates' }),
+    notifications: createExpoNotifications({
+      alarm: t('notificationChannels.alarm'),
+      notice: t('notificationChannels.notice'),
+    }),
     brightness: createExpoBrightness(appState),
     speech: createExpoSpeech(),
     haptics: createExpoHaptics(),

@@ -66,7 +66,11 @@ export function useMapCamera(
   );
 
   useEffect(() => {
-    if (isReady) pendingCommands.current.splice(0).forEach((command) => runCommand(command, 0));
+    if (!isReady || pendingCommands.current.length === 0) return;
+    const camera = pendingCommands.current
+      .splice(0)
+      .reduce<Partial<MapCamera>>((merged, command) => ({ ...merged, ...command(frame) }), {});
+    runCommand(() => camera, 0);
   });
 
   return {
