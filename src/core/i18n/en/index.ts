@@ -5,6 +5,7 @@ import { errors } from './errors';
 import { hazards } from './hazards';
 import { logbook } from './logbook';
 import { map } from './map';
+import { notificationChannels } from './notification-channels';
 import { offline } from './offline';
 import { prediction } from './prediction';
 import { recording } from './recording';
@@ -26,6 +27,7 @@ export const en = {
   hazards,
   logbook,
   map,
+  notificationChannels,
   offline,
   prediction,
   recording,
