@@ -52,7 +52,12 @@ function MapLibreView({ network, ...props }: MapViewProps & { readonly network: 
   const { insets, isReady, onLayout, reportCamera } = useMapCamera(
     props,
     map !== null,
-    (camera, duration) => map?.easeTo({ ...toCameraOptions(camera), padding: insets, duration })
+    (camera, duration) =>
+      map?.easeTo({
+        ...toCameraOptions(camera),
+        ...(props.insets && { padding: props.insets }),
+        duration,
+      })
   );
   const { top, right, bottom, left } = insets;
 

@@ -101,7 +101,7 @@ test('a camera command waits until the map is ready', () => {
   expect(mockSetCamera).not.toHaveBeenCalled();
 
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
-  act(() => screen.UNSAFE_getByType(NativeMapView).props.onMapReady());
+  fireEvent(screen.UNSAFE_getByType(NativeMapView), 'mapReady');
 
   expect(mockSetCamera).toHaveBeenCalledWith({ zoom: 9 });
 });
