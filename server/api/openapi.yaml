@@ -200,6 +200,61 @@ paths:
               schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Failure' }
 
+  /airspaces:
+    get:
+      tags: [airspace]
+      operationId: listAirspaces
+      summary: List the airspaces whose bounds meet a box of at most 2° by 2°
+      description: |
+        Boundaries are whole, not clipped, so neighbouring boxes repeat an airspace under one id.
+        The nearest FIS sector with a frequency, within 3°, is always included. A larger box is 422
+        `invalid_value`. Before the first import the answer is 503 `provider_unavailable`.
+      parameters:
+        - $ref: '#/components/parameters/BoundingBox'
+      responses:
+        '200':
+          description: The airspaces, gzip-encoded when the request accepts it.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AirspaceList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /obstacles:
+    get:
+      tags: [obstacle]
+      operationId: listObstacles
+      summary: List the obstacles whose bounds meet a box of at most 1° by 1°
+      description: |
+        The server stores cells of 0.5°, so a box on that grid is the cheapest. Lines are whole, not
+        clipped, so neighbouring boxes repeat a line under one id. A cell that is not stored yet
+        can take 20 s, and is then 503 `provider_unavailable` while its download continues; ask
+        again later. A larger box is 422 `invalid_value`.
+      parameters:
+        - $ref: '#/components/parameters/BoundingBox'
+      responses:
+        '200':
+          description: The obstacles of the whole box, gzip-encoded when the request accepts it.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ObstacleList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /traffic:
+    get:
+      tags: [traffic]
+      operationId: listTraffic
+      summary: List the aircraft in a box of at most 1° of latitude by 2° of longitude
+      description: |
+        The server polls its provider at most once per area and `pollIntervalMs`. A larger box is
+        422 `invalid_value`. A failing provider is 503 `provider_unavailable`, never an empty list.
+      parameters:
+        - $ref: '#/components/parameters/BoundingBox'
+      responses:
+        '200':
+          description: The aircraft with a position at most 60 s old, gzip-encoded when accepted.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TrafficList' }
+        default: { $ref: '#/components/responses/Failure' }
+
   /legal/disclaimer:
     get:
       tags: [legal]
@@ -313,6 +368,14 @@ components:
     sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }
     tileToken: { type: apiKey, in: query, name: token }
     metricsToken: { type: http, scheme: bearer, description: The value of METRICS_TOKEN. }
+
+  parameters:
+    BoundingBox:
+      name: bbox
+      in: query
+      required: true
+      description: '`west,south,east,north` in degrees. West exceeds east across the antimeridian.'
+      schema: { type: string, maxLength: 120 }
 
   responses:
     Failure:
@@ -496,3 +559,181 @@ components:
           type: array
           items: { $ref: '#/components/schemas/TileLayer' }
         terrainAttribution: { type: string, description: Absent when no terrain source is configured. }
+
+    Coverage:
+      type: string
+      description: |
+        How much of the box the data covers. An empty list means "nothing there" only with `full`.
+        Obstacles are always `full`, and traffic is always `partial`, because many aircraft send no
+        ADS-B.
+      enum: [full, partial, none]
+      x-enum-varnames: [CoverageFull, CoveragePartial, CoverageNone]
+    Coordinates:
+      type: array
+      description: |
+        Longitude and latitude in turn, to five decimals: `[lon, lat, lon, lat, …]`. Longitudes lie
+        within ±180°, and an edge takes the shorter way round.
+      items: { type: number, format: double }
+
+    AirspaceClass:
+      type: string
+      enum: [A, B, C, D, E, F, G, unclassified]
+      x-enum-varnames: [ClassA, ClassB, ClassC, ClassD, ClassE, ClassF, ClassG, ClassUnclassified]
+    AirspaceType:
+      type: string
+      description: |
+        `ctr` includes military control zones, `atz` other aerodrome and helicopter traffic zones,
+        `restricted` overflight restrictions, `danger` alert and warning areas, `reserved` temporary
+        reserved, segregated and military training areas, and `fir` upper regions and ACC sectors.
+      enum:
+        - ctr
+        - tma
+        - cta
+        - atz
+        - tmz
+        - rmz
+        - restricted
+        - danger
+        - prohibited
+        - reserved
+        - protected
+        - sporting
+        - fir
+        - fis
+        - other
+      x-enum-varnames:
+        - AirspaceCTR
+        - AirspaceTMA
+        - AirspaceCTA
+        - AirspaceATZ
+        - AirspaceTMZ
+        - AirspaceRMZ
+        - AirspaceRestricted
+        - AirspaceDanger
+        - AirspaceProhibited
+        - AirspaceReserved
+        - AirspaceProtected
+        - AirspaceSporting
+        - AirspaceFIR
+        - AirspaceFIS
+        - AirspaceOther
+    AirspaceLimit:
+      type: object
+      description: |
+        The unit `fl` always has the reference `standard`, and no other unit has. The surface is
+        0 ft above `ground`. Unlimited is flight level 999.
+      required: [value, unit, reference]
+      properties:
+        value: { type: number, format: double }
+        unit: { type: string, enum: [m, ft, fl], x-enum-varnames: [UnitMetres, UnitFeet, UnitFlightLevel] }
+        reference:
+          type: string
+          enum: [ground, msl, standard]
+          x-enum-varnames: [ReferenceGround, ReferenceMSL, ReferenceStandard]
+    AirspaceFrequency:
+      type: object
+      required: [mhz, name]
+      properties:
+        mhz: { type: string, description: 'With three decimals, such as `126.950`.' }
+        name: { type: string, description: The station; empty when unknown. }
+    Airspace:
+      type: object
+      required: [id, name, class, type, lower, upper, frequencies, isPartTime, rings]
+      properties:
+        id: { type: string, description: The same across imports while the airspace is unchanged. }
+        name: { type: string }
+        class: { $ref: '#/components/schemas/AirspaceClass' }
+        type: { $ref: '#/components/schemas/AirspaceType' }
+        lower: { $ref: '#/components/schemas/AirspaceLimit' }
+        secondLower:
+          description: A second floor. The higher of the two applies.
+          allOf: [{ $ref: '#/components/schemas/AirspaceLimit' }]
+        upper: { $ref: '#/components/schemas/AirspaceLimit' }
+        frequencies:
+          type: array
+          description: The primary frequency comes first.
+          items: { $ref: '#/components/schemas/AirspaceFrequency' }
+        isPartTime:
+          type: boolean
+          description: Active by NOTAM, on demand or for stated dates. Whether it is active now is unknown.
+        rings:
+          type: array
+          description: The outer boundary, then any holes. A ring does not repeat its first vertex.
+          items: { $ref: '#/components/schemas/Coordinates' }
+    AirspaceList:
+      type: object
+      required: [airspaces, coverage, dataAt, attribution]
+      properties:
+        airspaces:
+          type: array
+          items: { $ref: '#/components/schemas/Airspace' }
+        coverage: { $ref: '#/components/schemas/Coverage' }
+        dataAt: { type: integer, format: int64, description: The time of the oldest import that the answer uses. }
+        attribution: { type: string }
+
+    ObstacleType:
+      type: string
+      description: '`cable` is an aerial ropeway. `mast` includes towers, chimneys and pylons.'
+      enum: [power_line, cable, wind_turbine, mast]
+      x-enum-varnames: [ObstaclePowerLine, ObstacleCable, ObstacleWindTurbine, ObstacleMast]
+    Obstacle:
+      type: object
+      required: [id, type, heightM, isHeightEstimated, coordinates]
+      properties:
+        id: { type: string, description: 'The OpenStreetMap element, such as `way/123`.' }
+        type: { $ref: '#/components/schemas/ObstacleType' }
+        heightM: { type: number, format: double, description: 'The top above the ground; for a turbine, the blade tip.' }
+        isHeightEstimated: { type: boolean, description: The height is a conservative default. }
+        coordinates:
+          description: One vertex for a turbine or mast, two or more for a power line or cable.
+          allOf: [{ $ref: '#/components/schemas/Coordinates' }]
+    ObstacleList:
+      type: object
+      required: [obstacles, coverage, dataAt, attribution]
+      properties:
+        obstacles:
+          type: array
+          items: { $ref: '#/components/schemas/Obstacle' }
+        coverage: { $ref: '#/components/schemas/Coverage' }
+        dataAt: { type: integer, format: int64, description: The time of the oldest download that the answer uses. }
+        attribution: { type: string }
+
+    TrafficCategory:
+      type: string
+      enum: [jet, prop, heli, glider, balloon, unknown]
+      x-enum-varnames: [TrafficJet, TrafficProp, TrafficHeli, TrafficGlider, TrafficBalloon, TrafficUnknown]
+    TrafficTarget:
+      type: object
+      description: An optional property is absent when the aircraft does not send it.
+      required: [icao24, callsign, category, lat, lon, isOnGround, seenAt]
+      properties:
+        icao24: { type: string, description: Lower case. A `~` prefix marks a non-ICAO address. }
+        callsign: { type: string, description: Empty when unknown. }
+        category: { $ref: '#/components/schemas/TrafficCategory' }
+        lat: { type: number, format: double }
+        lon: { type: number, format: double }
+        isOnGround: { type: boolean }
+        pressureAltitudeM: { type: number, format: double, description: Relative to 1013.25 hPa; not MSL. }
+        ellipsoidHeightM: { type: number, format: double, description: Above the WGS84 ellipsoid; not MSL. }
+        trackDeg: { type: number, format: double, description: Degrees true. }
+        speedMps: { type: number, format: double }
+        verticalSpeedMps: { type: number, format: double }
+        seenAt:
+          type: integer
+          format: int64
+          description: The time of the position, on the clock of `serverTime`.
+    TrafficList:
+      type: object
+      required: [targets, coverage, dataAt, serverTime, pollIntervalMs, attribution]
+      properties:
+        targets:
+          type: array
+          items: { $ref: '#/components/schemas/TrafficTarget' }
+        coverage: { $ref: '#/components/schemas/Coverage' }
+        dataAt: { type: integer, format: int64, description: The time of the oldest poll that the answer uses. }
+        serverTime:
+          type: integer
+          format: int64
+          description: A target's age is `serverTime` minus `seenAt`, whatever the client's clock says.
+        pollIntervalMs: { type: integer, description: Asking more often returns the same positions. }
+        attribution: { type: string }
