@@ -255,6 +255,75 @@ paths:
               schema: { $ref: '#/components/schemas/TrafficList' }
         default: { $ref: '#/components/responses/Failure' }
 
+  /teams:
+    post:
+      tags: [team]
+      operationId: createTeam
+      summary: Create a team with the caller as its pilot
+      description: |
+        Needs trial or pro, or it is 403 `subscription_required`. A pilot who already leads a team gets
+        that team. A crew member of another team gets 409 `conflict`, and leaves it first.
+      responses:
+        '200':
+          description: The team.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Team' }
+        default: { $ref: '#/components/responses/Failure' }
+  /teams/current:
+    get:
+      tags: [team]
+      operationId: getCurrentTeam
+      summary: Get the one team that the caller is a member of
+      responses:
+        '200':
+          description: The team, if any.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CurrentTeam' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [team]
+      operationId: leaveCurrentTeam
+      summary: End the team as its pilot, or leave it as crew
+      description: The same as the `leave` message. It also succeeds without a team.
+      responses:
+        '204': { description: The caller is in no team. }
+        default: { $ref: '#/components/responses/Failure' }
+  /team:
+    get:
+      tags: [team]
+      operationId: openTeamSocket
+      summary: Open the team WebSocket
+      description: |
+        The client sends `TeamClientMessage` and the server `TeamServerMessage`, as JSON text frames.
+        The first message is `join`, within 30 s. The token is checked on the handshake only.
+
+        **Ages.** No two clocks are compared. `ageMs` is how old something was when its message was
+        sent, and the receiver adds the time since the message arrived.
+
+        **Audio.** `ptt_chunk` is the only binary frame, and is the same in both directions:
+
+        | Bytes | Content |
+        |---|---|
+        | 0 | 1, the frame type |
+        | 1 to 4 | `talkId` of the `ptt_start`, unsigned big-endian |
+        | 5 to 6 | Sequence number from 0, unsigned big-endian |
+        | 7 onward | 1,600 G.711 mu-law samples: 100 ms of 16 kHz mono. The last frame may be shorter. |
+
+        The sender may stream right after `ptt_start`; the frames of a refused talk are discarded. The
+        server drops a repeated frame, and one over 2 s later than its sequence number implies. A
+        listener applies the same rule, because its own connection can stall too.
+
+        **Limits.** A frame over 4 KiB closes the socket with 1009. A client may send 30 frames a
+        second, in bursts of 100; further ones are dropped, with one `rate_limited` error.
+
+        **Closing.** 1000 follows `ended`. 4401 means that the session was signed out or the account
+        deleted. After any other close, reconnect with backoff and send `join` without a code.
+      responses:
+        '101': { description: The socket is open. }
+        default: { $ref: '#/components/responses/Failure' }
+
   /legal/disclaimer:
     get:
       tags: [legal]
@@ -737,3 +806,378 @@ components:
           description: A target's age is `serverTime` minus `seenAt`, whatever the client's clock says.
         pollIntervalMs: { type: integer, description: Asking more often returns the same positions. }
         attribution: { type: string }
+
+    Team:
+      type: object
+      required: [id, code, pilotId, maxSlots]
+      properties:
+        id: { type: string }
+        code:
+          type: string
+          description: Six characters of `23456789ABCDEFGHJKMNPQRSTUVWXYZ`.
+        pilotId: { type: string }
+        maxSlots: { type: integer, description: 'The member limit, which counts the pilot.' }
+    CurrentTeam:
+      type: object
+      properties:
+        team: { $ref: '#/components/schemas/Team' }
+    TeamAgeMs:
+      type: integer
+      format: int64
+      minimum: 0
+      maximum: 31536000000
+    TeamTalkId:
+      type: integer
+      format: int64
+      description: A random number that the sender picks for each press of the button.
+      minimum: 0
+      maximum: 4294967295
+    TeamLatitude: { type: number, format: double, minimum: -90, maximum: 90 }
+    TeamLongitude: { type: number, format: double, minimum: -180, maximum: 180 }
+    TeamFlightState:
+      type: string
+      enum: [idle, armed, airborne, landed]
+    TeamLandingPoint:
+      type: object
+      required: [lat, lon, timeToLandingS]
+      properties:
+        lat: { $ref: '#/components/schemas/TeamLatitude' }
+        lon: { $ref: '#/components/schemas/TeamLongitude' }
+        timeToLandingS: { type: number, format: double }
+    TeamLandingArea:
+      type: object
+      required: [lat, lon, radiusM]
+      properties:
+        lat: { $ref: '#/components/schemas/TeamLatitude' }
+        lon: { $ref: '#/components/schemas/TeamLongitude' }
+        radiusM: { type: number, format: double, minimum: 0 }
+    TeamPosition:
+      type: object
+      description: |
+        Unknown values are omitted. `flightState`, `landingPoint` and `landingArea` are relayed from
+        the pilot only. The server orders each member's positions, so a receiver shows the last one.
+      required: [lat, lon, fixTime, ageMs]
+      properties:
+        lat: { $ref: '#/components/schemas/TeamLatitude' }
+        lon: { $ref: '#/components/schemas/TeamLongitude' }
+        fixTime:
+          type: integer
+          format: int64
+          description: |
+            By the sender's clock, for ordering only. A fix no newer than the previous one is dropped,
+            and one over 24 hours ahead of the server is refused with `clock_ahead`.
+        ageMs: { $ref: '#/components/schemas/TeamAgeMs' }
+        altM: { type: number, format: double, description: Metres MSL. }
+        aglM: { type: number, format: double }
+        courseDeg: { type: number, format: double, description: From true north. }
+        speedMps: { type: number, format: double }
+        climbMps: { type: number, format: double }
+        flightState: { $ref: '#/components/schemas/TeamFlightState' }
+        landingPoint: { $ref: '#/components/schemas/TeamLandingPoint' }
+        landingArea: { $ref: '#/components/schemas/TeamLandingArea' }
+    TeamMember:
+      type: object
+      required: [userId, name, role, lastSeenAgeMs]
+      properties:
+        userId: { type: string }
+        name: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        lastSeenAgeMs: { $ref: '#/components/schemas/TeamAgeMs' }
+        position: { $ref: '#/components/schemas/TeamPosition' }
+    TeamNoticeKind:
+      type: string
+      description: |
+        Any member sends the three one-tap messages. Only the pilot sends `intended_field` and
+        `landed`, which need a `location`, and `field_cleared`, which withdraws the intended field.
+      enum: [landing_soon, permission_to_land, do_not_land_here, intended_field, field_cleared, landed]
+    TeamLocation:
+      type: object
+      required: [lat, lon]
+      properties:
+        lat: { $ref: '#/components/schemas/TeamLatitude' }
+        lon: { $ref: '#/components/schemas/TeamLongitude' }
+        name: { type: string, maxLength: 200 }
+    TeamNotice:
+      type: object
+      required: [id, senderId, senderName, kind, ageMs]
+      properties:
+        id: { $ref: '#/components/schemas/Identifier' }
+        senderId: { type: string }
+        senderName: { type: string }
+        kind: { $ref: '#/components/schemas/TeamNoticeKind' }
+        location: { $ref: '#/components/schemas/TeamLocation' }
+        ageMs: { $ref: '#/components/schemas/TeamAgeMs' }
+    TeamDelivery:
+      type: object
+      required: [noticeId, isDelivered, deliveredUserIds]
+      properties:
+        noticeId: { $ref: '#/components/schemas/Identifier' }
+        isDelivered:
+          type: boolean
+          description: The pilot has acknowledged a crew member's notice, or any crew member the pilot's.
+        deliveredUserIds: { type: array, items: { type: string } }
+    TeamTalk:
+      type: object
+      required: [talkId, userId]
+      properties:
+        talkId: { $ref: '#/components/schemas/TeamTalkId' }
+        userId: { type: string }
+    TeamErrorCode:
+      type: string
+      description: |
+        `join` is answered with `team_full` (message "Team full"), `team_not_found` (a wrong code, or
+        no current team), `removed`, `already_in_team` (the caller leads another team) or
+        `rate_limited`. After `unavailable` or `rate_limited`, send the message again later.
+      enum:
+        - team_full
+        - team_not_found
+        - removed
+        - already_in_team
+        - not_joined
+        - forbidden
+        - invalid_message
+        - clock_ahead
+        - rate_limited
+        - unavailable
+
+    TeamClientMessage:
+      oneOf:
+        - { $ref: '#/components/schemas/TeamJoinRequest' }
+        - { $ref: '#/components/schemas/TeamPositionRequest' }
+        - { $ref: '#/components/schemas/TeamLeaveRequest' }
+        - { $ref: '#/components/schemas/TeamRemoveRequest' }
+        - { $ref: '#/components/schemas/TeamTalkStartRequest' }
+        - { $ref: '#/components/schemas/TeamTalkEndRequest' }
+        - { $ref: '#/components/schemas/TeamNoticeRequest' }
+        - { $ref: '#/components/schemas/TeamAckRequest' }
+        - { $ref: '#/components/schemas/TeamPingRequest' }
+      discriminator:
+        propertyName: type
+        mapping:
+          join: '#/components/schemas/TeamJoinRequest'
+          pos: '#/components/schemas/TeamPositionRequest'
+          leave: '#/components/schemas/TeamLeaveRequest'
+          remove: '#/components/schemas/TeamRemoveRequest'
+          ptt_start: '#/components/schemas/TeamTalkStartRequest'
+          ptt_end: '#/components/schemas/TeamTalkEndRequest'
+          notice: '#/components/schemas/TeamNoticeRequest'
+          ack: '#/components/schemas/TeamAckRequest'
+          ping: '#/components/schemas/TeamPingRequest'
+    TeamJoinRequest:
+      type: object
+      description: |
+        With a code, joins that team; crew leave their previous one. Without, resumes the caller's
+        current team. Case, spaces and hyphens in the code are ignored. A member takes no new slot.
+      required: [type]
+      properties:
+        type: { type: string, enum: [join] }
+        code: { type: string, maxLength: 32 }
+    TeamPositionRequest:
+      allOf:
+        - { $ref: '#/components/schemas/TeamPosition' }
+        - type: object
+          required: [type]
+          properties:
+            type: { type: string, enum: [pos] }
+    TeamLeaveRequest:
+      type: object
+      description: Leaves the team. From the pilot, it ends the team.
+      required: [type]
+      properties:
+        type: { type: string, enum: [leave] }
+    TeamRemoveRequest:
+      type: object
+      description: The pilot removes a member, who cannot join this team again.
+      required: [type, userId]
+      properties:
+        type: { type: string, enum: [remove] }
+        userId: { type: string }
+    TeamTalkStartRequest:
+      type: object
+      description: Answered with `ptt_granted` or `ptt_refused`.
+      required: [type, talkId]
+      properties:
+        type: { type: string, enum: [ptt_start] }
+        talkId: { $ref: '#/components/schemas/TeamTalkId' }
+    TeamTalkEndRequest:
+      type: object
+      required: [type, talkId]
+      properties:
+        type: { type: string, enum: [ptt_end] }
+        talkId: { $ref: '#/components/schemas/TeamTalkId' }
+    TeamNoticeRequest:
+      type: object
+      description: |
+        Answered with `delivery` once stored. Until then, send it again after each `joined`, with the
+        same `id`, which is a random UUID; it is stored once.
+      required: [type, id, kind, ageMs]
+      properties:
+        type: { type: string, enum: [notice] }
+        id: { $ref: '#/components/schemas/Identifier' }
+        kind: { $ref: '#/components/schemas/TeamNoticeKind' }
+        location: { $ref: '#/components/schemas/TeamLocation' }
+        ageMs: { $ref: '#/components/schemas/TeamAgeMs' }
+    TeamAckRequest:
+      type: object
+      description: |
+        Acknowledges a notice. One whose acknowledgement was lost arrives again, so a client announces
+        each id once and acknowledges it every time.
+      required: [type, noticeId]
+      properties:
+        type: { type: string, enum: [ack] }
+        noticeId: { $ref: '#/components/schemas/Identifier' }
+    TeamPingRequest:
+      type: object
+      description: |
+        Answered with `pong`, also before `join`. Send it every 5 s or so, and treat the socket as dead
+        when nothing at all arrives within 10 s of it.
+      required: [type]
+      properties:
+        type: { type: string, enum: [ping] }
+
+    TeamServerMessage:
+      oneOf:
+        - { $ref: '#/components/schemas/TeamJoinedEvent' }
+        - { $ref: '#/components/schemas/TeamMembersEvent' }
+        - { $ref: '#/components/schemas/TeamPositionEvent' }
+        - { $ref: '#/components/schemas/TeamSeenEvent' }
+        - { $ref: '#/components/schemas/TeamEndedEvent' }
+        - { $ref: '#/components/schemas/TeamTalkGrantedEvent' }
+        - { $ref: '#/components/schemas/TeamTalkRefusedEvent' }
+        - { $ref: '#/components/schemas/TeamTalkStartEvent' }
+        - { $ref: '#/components/schemas/TeamTalkEndEvent' }
+        - { $ref: '#/components/schemas/TeamNoticeEvent' }
+        - { $ref: '#/components/schemas/TeamDeliveryEvent' }
+        - { $ref: '#/components/schemas/TeamPongEvent' }
+        - { $ref: '#/components/schemas/TeamErrorEvent' }
+      discriminator:
+        propertyName: type
+        mapping:
+          joined: '#/components/schemas/TeamJoinedEvent'
+          members: '#/components/schemas/TeamMembersEvent'
+          pos: '#/components/schemas/TeamPositionEvent'
+          seen: '#/components/schemas/TeamSeenEvent'
+          ended: '#/components/schemas/TeamEndedEvent'
+          ptt_granted: '#/components/schemas/TeamTalkGrantedEvent'
+          ptt_refused: '#/components/schemas/TeamTalkRefusedEvent'
+          ptt_start: '#/components/schemas/TeamTalkStartEvent'
+          ptt_end: '#/components/schemas/TeamTalkEndEvent'
+          notice: '#/components/schemas/TeamNoticeEvent'
+          delivery: '#/components/schemas/TeamDeliveryEvent'
+          pong: '#/components/schemas/TeamPongEvent'
+          error: '#/components/schemas/TeamErrorEvent'
+    TeamJoinedEvent:
+      type: object
+      description: The team's state, which replaces the client's.
+      required: [type, team, members, notices, deliveries]
+      properties:
+        type: { type: string, enum: [joined] }
+        team: { $ref: '#/components/schemas/Team' }
+        members:
+          type: array
+          description: The pilot first, then in order of joining.
+          items: { $ref: '#/components/schemas/TeamMember' }
+        intendedField: { $ref: '#/components/schemas/TeamNotice' }
+        landing: { $ref: '#/components/schemas/TeamNotice' }
+        talk: { $ref: '#/components/schemas/TeamTalk' }
+        notices:
+          type: array
+          description: Those that the caller has not acknowledged, oldest first.
+          items: { $ref: '#/components/schemas/TeamNotice' }
+        deliveries:
+          type: array
+          description: The state of the caller's own notices.
+          items: { $ref: '#/components/schemas/TeamDelivery' }
+    TeamMembersEvent:
+      type: object
+      description: Sent when a member joins, leaves or is removed.
+      required: [type, team, members]
+      properties:
+        type: { type: string, enum: [members] }
+        team: { $ref: '#/components/schemas/Team' }
+        members:
+          type: array
+          items: { $ref: '#/components/schemas/TeamMember' }
+    TeamPositionEvent:
+      type: object
+      description: |
+        Another member's position. It also means that the member was seen when it arrives, unless
+        `lastSeenAgeMs` says otherwise.
+      required: [type, userId, position]
+      properties:
+        type: { type: string, enum: [pos] }
+        userId: { type: string }
+        position: { $ref: '#/components/schemas/TeamPosition' }
+        lastSeenAgeMs: { $ref: '#/components/schemas/TeamAgeMs' }
+    TeamSeenEvent:
+      type: object
+      description: A member is connected but has had no new position for 15 s.
+      required: [type, userId]
+      properties:
+        type: { type: string, enum: [seen] }
+        userId: { type: string }
+    TeamEndedEvent:
+      type: object
+      description: The caller is no longer a member. The socket then closes.
+      required: [type, reason]
+      properties:
+        type: { type: string, enum: [ended] }
+        reason: { type: string, enum: [ended, left, removed] }
+    TeamTalkGrantedEvent:
+      type: object
+      required: [type, talkId]
+      properties:
+        type: { type: string, enum: [ptt_granted] }
+        talkId: { $ref: '#/components/schemas/TeamTalkId' }
+    TeamTalkRefusedEvent:
+      type: object
+      description: The member `userId` has the floor.
+      required: [type, talkId, userId]
+      properties:
+        type: { type: string, enum: [ptt_refused] }
+        talkId: { $ref: '#/components/schemas/TeamTalkId' }
+        userId: { type: string }
+    TeamTalkStartEvent:
+      type: object
+      description: Another member has the floor. It replaces any earlier talk.
+      required: [type, talkId, userId]
+      properties:
+        type: { type: string, enum: [ptt_start] }
+        talkId: { $ref: '#/components/schemas/TeamTalkId' }
+        userId: { type: string }
+    TeamTalkEndEvent:
+      type: object
+      description: Sent to the talker too. `timeout` is after 60 s, or 5 s without audio.
+      required: [type, talkId, userId, reason]
+      properties:
+        type: { type: string, enum: [ptt_end] }
+        talkId: { $ref: '#/components/schemas/TeamTalkId' }
+        userId: { type: string }
+        reason: { type: string, enum: [released, timeout, disconnected] }
+    TeamNoticeEvent:
+      type: object
+      required: [type, notice]
+      properties:
+        type: { type: string, enum: [notice] }
+        notice: { $ref: '#/components/schemas/TeamNotice' }
+    TeamDeliveryEvent:
+      type: object
+      description: Sent to a notice's sender when it is stored, and after each acknowledgement.
+      required: [type, delivery]
+      properties:
+        type: { type: string, enum: [delivery] }
+        delivery: { $ref: '#/components/schemas/TeamDelivery' }
+    TeamPongEvent:
+      type: object
+      required: [type]
+      properties:
+        type: { type: string, enum: [pong] }
+    TeamErrorEvent:
+      type: object
+      description: A message was refused. The socket stays open.
+      required: [type, code, message]
+      properties:
+        type: { type: string, enum: [error] }
+        code: { $ref: '#/components/schemas/TeamErrorCode' }
+        message: { type: string }
+        noticeId: { $ref: '#/components/schemas/Identifier' }
