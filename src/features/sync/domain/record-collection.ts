@@ -1,8 +1,8 @@
 import type { Result } from 'neverthrow';
 
 import type { AppError } from '@/core/errors/app-error';
-import { createEmitter } from '@/core/platform/emitter';
 import type { Unsubscribe } from '@/core/platform/common';
+import { createEmitter } from '@/core/platform/emitter';
 
 import { isSameVersion, reconcileRecord } from './reconcile';
 import type { RecordDefinition, RecordType } from './record-repository';

@@ -1,9 +1,9 @@
 import { ok, type Result } from 'neverthrow';
 
-import { createEmitter } from '@/core/platform/emitter';
 import type { AppStateService } from '@/core/platform/app-state';
 import type { Clock } from '@/core/platform/clock';
 import type { Unsubscribe } from '@/core/platform/common';
+import { createEmitter } from '@/core/platform/emitter';
 import type { NetworkService } from '@/core/platform/network';
 
 import { createRecordRepository } from './create-record-repository';

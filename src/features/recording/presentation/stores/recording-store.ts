@@ -1,6 +1,6 @@
 import type { ResultAsync } from 'neverthrow';
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AppError } from '@/core/errors/app-error';
 import type { FlightState } from '@/features/flight/domain/estimation/flight-state';
