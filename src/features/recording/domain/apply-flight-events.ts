@@ -15,9 +15,23 @@ export interface AppliedEvents extends RecordingProgress {
   readonly points: readonly RecordedPoint[];
 }
 
-function appendPoints(applied: AppliedEvents, points: readonly TrackPoint[]): AppliedEvents {
+/** Storage would refuse a non-finite value, and with it every later commit of the flight. */
+function hasFiniteValues(point: TrackPoint): boolean {
+  return [
+    point.timeMs,
+    point.lat,
+    point.lon,
+    point.altitudeMslM,
+    point.altitudeAglM,
+    point.speedMps,
+    point.verticalSpeedMps,
+  ].every((value) => Number.isFinite(value ?? 0));
+}
+
+function appendPoints(applied: AppliedEvents, reported: readonly TrackPoint[]): AppliedEvents {
   const flightId = applied.session.flight?.id;
   if (flightId === undefined) return applied;
+  const points = reported.filter(hasFiniteValues);
   return {
     ...applied,
     liveTrack: points.reduce(appendToLiveTrack, applied.liveTrack),

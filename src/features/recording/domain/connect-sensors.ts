@@ -2,7 +2,7 @@ import type { BarometerService } from '@/core/platform/barometer';
 import type { Clock } from '@/core/platform/clock';
 import type { Unsubscribe } from '@/core/platform/common';
 import type { KeepAwakeService } from '@/core/platform/keep-awake';
-import type { LocationService } from '@/core/platform/location';
+import type { LocationFix, LocationService } from '@/core/platform/location';
 
 import type { LocationUpdates } from './location-updates';
 import type { Recorder } from './recorder-types';
@@ -15,6 +15,19 @@ interface Device {
   readonly barometer: BarometerService;
   readonly keepAwake: KeepAwakeService;
   readonly clock: Clock;
+}
+
+const keepFinite = (value: number | null) => (Number.isFinite(value) ? value : null);
+
+/** One NaN would stay in the filters' state, and spoil every later point. */
+function discardNonFiniteValues(fix: LocationFix): LocationFix {
+  return {
+    ...fix,
+    altitudeMslM: keepFinite(fix.altitudeMslM),
+    accuracyM: keepFinite(fix.accuracyM),
+    speedMps: keepFinite(fix.speedMps),
+    courseDeg: keepFinite(fix.courseDeg),
+  };
 }
 
 /** Returns a function that runs `start` when called with true, and undoes it with false. */
@@ -66,7 +79,9 @@ export function connectSensors(
   }
 
   const subscriptions = [
-    location.subscribe((fix) => recorder.process({ type: 'fix', fix })),
+    location.subscribe((fix) =>
+      recorder.process({ type: 'fix', fix: discardNonFiniteValues(fix) })
+    ),
     locationUpdates.subscribe(updateServices),
     recorder.subscribe(() => {
       hasRecentSample = true;
