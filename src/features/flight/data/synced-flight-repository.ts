@@ -3,7 +3,12 @@ import { errAsync, Result, ResultAsync } from 'neverthrow';
 import { createAppError } from '@/core/errors/app-error';
 import type { CreateRecordRepository } from '@/features/sync/domain/record-repository';
 
-import { type Flight, type FlightDetails, flightSchema } from '../domain/flight';
+import {
+  DEFAULT_LOGBOOK_FIELDS,
+  type Flight,
+  type FlightDetails,
+  flightSchema,
+} from '../domain/flight';
 import type { FlightRepository } from '../domain/flight-repository';
 import { mergeFlightVersions } from '../domain/merge-flights';
 import { summarizeTrack } from '../domain/summarize-track';
@@ -51,6 +56,7 @@ export function createSyncedFlightRepository(
     return Result.combine(encodedSegments).andThen((segments) => {
       const files = segments.map((bytes) => ({ id: createId(), bytes }));
       const flight: Flight = {
+        ...DEFAULT_LOGBOOK_FIELDS,
         ...details,
         ...summarizeTrack(flownPoints),
         pointCount: points.length,

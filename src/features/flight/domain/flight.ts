@@ -43,17 +43,40 @@ const trackFilesSchema = z.object({
 export const trackFieldsSchema = trackSummarySchema.extend(trackFilesSchema.shape);
 export type TrackFields = z.infer<typeof trackFieldsSchema>;
 
+export const PILOT_ROLES = ['pilotInCommand', 'dual', 'instructor'] as const;
+export type PilotRole = (typeof PILOT_ROLES)[number];
+
+export const FLIGHT_TYPES = [
+  'private',
+  'commercial',
+  'competition',
+  'training',
+  'proficiencyCheck',
+  'flightReview',
+] as const;
+export type FlightType = (typeof FLIGHT_TYPES)[number];
+
+/** What the pilot adds in the logbook. */
+const logbookFieldsSchema = z.object({
+  launchSite: z.string().default(''),
+  landingSite: z.string().default(''),
+  role: z.enum(PILOT_ROLES).default('pilotInCommand'),
+  flightType: z.enum(FLIGHT_TYPES).default('private'),
+});
+export const DEFAULT_LOGBOOK_FIELDS = logbookFieldsSchema.parse({});
+
 /** A saved flight. Until its first landing, a flight exists only in the recorder. */
 export const flightSchema = z.object({
   ...flightTimesSchema.shape,
   ...trackFieldsSchema.shape,
+  ...logbookFieldsSchema.shape,
   balloonId: z.string().nullable(),
   notes: z.string(),
 });
 
 export type Flight = Readonly<z.infer<typeof flightSchema>>;
 export type FlightRecord = SyncedRecord<Flight>;
-export type FlightDetails = Omit<Flight, keyof TrackFields>;
+export type FlightDetails = Readonly<Omit<z.input<typeof flightSchema>, keyof TrackFields>>;
 
 export function computeFlightDurationMs({ takeoffAtMs, landingAtMs }: FlightTimes): number {
   return landingAtMs - takeoffAtMs;

@@ -26,6 +26,11 @@ export const settingsSchema = z.object({
   warningSpeech: z.boolean(),
   fields: z.array(z.enum(DATA_FIELD_IDS)).max(MAX_DATA_FIELD_COUNT),
   trackColor: z.enum(['altitude', 'speed']),
+  recencyRule: z.enum(['easa', 'easaCommercial', 'faa']),
+  /** The totals brought forward from a paper logbook. */
+  openingBalance: z
+    .object({ flightCount: z.number(), durationMs: z.number(), landingCount: z.number() })
+    .nullable(),
   baseLayer: z.enum(['street', 'topographic', 'chart']),
 });
 export type Settings = Readonly<z.infer<typeof settingsSchema>>;
@@ -49,6 +54,8 @@ export function createDefaultSettings(regionCode: string | null): Settings {
       'clock',
     ],
     trackColor: 'altitude',
+    recencyRule: regionCode === 'US' ? 'faa' : 'easa',
+    openingBalance: null,
     baseLayer: 'street',
   };
 }
