@@ -1,5 +1,6 @@
 import type { AccountContext, AccountResources } from './account-context';
 import { createFlightFeature } from './features/flight';
+import { createLogbookFeature } from './features/logbook';
 import { createOfflineFeature } from './features/offline';
 import { createQnhFeature } from './features/qnh';
 import { createRecordingFeature } from './features/recording';
@@ -19,6 +20,7 @@ export function createAccountDependencies(resources: AccountResources) {
   const qnh = createQnhFeature(context);
   const offline = createOfflineFeature(context);
   const recording = createRecordingFeature(context, { terrain, flight, qnh });
+  const logbook = createLogbookFeature(context, { flight });
   const warnings = createWarningsFeature(context, { settings, recording });
 
   return {
@@ -31,6 +33,7 @@ export function createAccountDependencies(resources: AccountResources) {
     offline,
     recording,
     warnings,
+    logbook,
   };
 }
 

@@ -1,6 +1,6 @@
 import { cloneElement, type ReactNode } from 'react';
 
-import { FlightContext } from '@/features/flight/presentation/flight-context';
+import { LogbookContext } from '@/features/logbook/presentation/logbook-context';
 import { OfflineContext } from '@/features/offline/presentation/offline-context';
 import { RecordingContext } from '@/features/recording/presentation/recording-context';
 import { SettingsContext } from '@/features/settings/presentation/settings-context';
@@ -22,7 +22,7 @@ export function AccountProviders({ account, children }: AccountProvidersProps) {
     <SyncContext key="sync" value={account.sync} />,
     <SettingsContext key="settings" value={account.settings} />,
     <TerrainContext key="terrain" value={account.terrain} />,
-    <FlightContext key="flight" value={account.flight} />,
+    <LogbookContext key="logbook" value={account.logbook} />,
     <QnhContext key="qnh" value={account.qnh} />,
     <OfflineContext key="offline" value={account.offline} />,
     <RecordingContext key="recording" value={account.recording} />,

@@ -1,17 +1,35 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
+import { Button } from '@/core/components/button';
 import { EmptyState } from '@/core/components/empty-state';
 import { Screen } from '@/core/components/screen';
+import { describeError } from '@/core/i18n/describe-error';
 import { t } from '@/core/i18n/translate';
 
+import { useLogbookFeature } from '../../logbook-context';
+import { EmptyLogbook } from './_empty-logbook';
+import { Logbook } from './_logbook';
+
 export function FlightsScreen() {
-  return (
-    <Screen isTab title={t('common.tabs.flights')}>
-      <EmptyState
-        icon={BookOpen}
-        title={t('logbook.empty.title')}
-        message={t('logbook.empty.message')}
-      />
-    </Screen>
-  );
+  const [store] = useState(useLogbookFeature().createListStore);
+  const { state, filter, watch, setFilter, loadMore, reload } = useStore(store);
+  useEffect(() => watch(), [watch]);
+
+  if (state.status === 'failed') {
+    return (
+      <Screen isTab title={t('common.tabs.flights')}>
+        <EmptyState
+          icon={HardDrive}
+          title={t('logbook.readFailed')}
+          message={describeError(state.error)}
+        >
+          <Button label={t('common.retry')} onPress={reload} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  if (state.flights.length === 0 && filter === null) return <EmptyLogbook />;
+  return <Logbook list={state} filter={filter} onFilter={setFilter} onEndReached={loadMore} />;
 }

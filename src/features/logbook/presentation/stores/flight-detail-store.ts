@@ -1,12 +1,11 @@
-import type { Result } from 'neverthrow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppError } from '@/core/errors/app-error';
 import type { Unsubscribe } from '@/core/platform/common';
 
-import type { FlightRecord } from '../../domain/flight';
-import type { FlightRepository } from '../../domain/flight-repository';
-import type { TrackPoint } from '../../domain/track-point';
+import type { FlightRecord } from '@/features/flight/domain/flight';
+import type { FlightRepository } from '@/features/flight/domain/flight-repository';
+import type { TrackPoint } from '@/features/flight/domain/track-point';
 
 export type FlightDetailState =
   | { readonly status: 'loaded'; readonly flight: FlightRecord }
@@ -24,9 +23,6 @@ export interface FlightDetailStoreState {
   /** Loads the track and follows changes to the flight until the result is called. */
   readonly watch: () => Unsubscribe;
   readonly loadTrack: () => Promise<void>;
-  readonly saveNotes: (notes: string) => Result<void, AppError>;
-  readonly retrySync: () => Result<void, AppError>;
-  readonly remove: () => Result<void, AppError>;
 }
 
 export type FlightDetailStore = StoreApi<FlightDetailStoreState>;
@@ -71,9 +67,5 @@ export function createFlightDetailStore(
       );
       if (requestNumber === requestCount) set({ track });
     },
-
-    saveNotes: (notes) => repository.update(flightId, { notes }),
-    retrySync: () => repository.retry(flightId),
-    remove: () => repository.remove(flightId),
   }));
 }

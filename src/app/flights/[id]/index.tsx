@@ -1,0 +1,1 @@
+export { FlightDetailScreen as default } from '@/features/logbook/presentation/screens/flight-detail-screen';

@@ -1,0 +1,22 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+
+import { EmptyState } from '@/core/components/empty-state';
+import { Screen } from '@/core/components/screen';
+import { t } from '@/core/i18n/translate';
+import { SessionExpiredNotice } from '@/features/account/presentation/components/session-expired-notice';
+
+import { PlanningLinks } from './_planning-links';
+
+export function EmptyLogbook() {
+  return (
+    <Screen isTab title={t('common.tabs.flights')}>
+      <SessionExpiredNotice />
+      <PlanningLinks />
+      <EmptyState
+        icon={BookOpen}
+        title={t('logbook.empty.title')}
+        message={t('logbook.empty.message')}
+      />
+    </Screen>
+  );
+}

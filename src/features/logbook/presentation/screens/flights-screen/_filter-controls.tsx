@@ -1,0 +1,36 @@
+import { ChipGroup } from '@/core/components/chip-group';
+import { Column } from '@/core/components/layout';
+import { TextField } from '@/core/components/text-field';
+import { t } from '@/core/i18n/translate';
+
+import type { LogbookFilter } from '../../../domain/filter-entries';
+
+interface FilterControlsProps {
+  readonly filter: LogbookFilter;
+  readonly years: readonly number[];
+  readonly onChange: (filter: LogbookFilter) => void;
+}
+
+export function FilterControls({ filter, years, onChange }: FilterControlsProps) {
+  return (
+    <Column gap="sm">
+      <TextField
+        label={t('logbook.search.label')}
+        placeholder={t('logbook.search.placeholder')}
+        inputMode="search"
+        autoCorrect={false}
+        value={filter.searchText}
+        onChangeText={(searchText) => onChange({ ...filter, searchText })}
+      />
+      <ChipGroup
+        label={t('logbook.search.year')}
+        options={[
+          { value: null, label: t('logbook.search.allYears') },
+          ...years.map((year) => ({ value: year, label: String(year) })),
+        ]}
+        value={filter.year}
+        onChange={(year) => onChange({ ...filter, year })}
+      />
+    </Column>
+  );
+}
