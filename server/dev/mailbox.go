@@ -28,10 +28,6 @@ type mailbox struct {
 	codes sync.Map
 }
 
-func newMailbox() *mailbox {
-	return &mailbox{}
-}
-
 // Send implements mail.Sender.
 func (m *mailbox) Send(_ context.Context, message mail.Message) error {
 	code := codePattern.FindString(message.Text)

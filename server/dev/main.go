@@ -15,12 +15,10 @@ import (
 	"syscall"
 	"time"
 
-	"github.com/rs/cors"
 	"golang.org/x/sync/errgroup"
 
 	"crownline/server/dev/providers"
 	"crownline/server/internal/app"
-	"crownline/server/internal/auth"
 	"crownline/server/internal/database"
 	"crownline/server/internal/httpserver"
 )
@@ -54,7 +52,7 @@ func run() error {
 		return err
 	}
 
-	mailbox := newMailbox()
+	mailbox := &mailbox{}
 	instance, err := app.New(ctx, config, app.Dependencies{Logger: logger, MailSender: mailbox, Now: time.Now})
 	if err != nil {
 		return err
@@ -80,17 +78,12 @@ func serve(ctx context.Context, address string, instance *app.App, mailbox *mail
 	return group.Wait()
 }
 
-// newHandler adds the /dev routes to the API, and CORS for the browser preview.
+// newHandler adds the /dev routes to the API.
 func newHandler(instance *app.App, mailbox *mailbox) http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", instance.Handler())
 	mux.Handle("POST /auth/code", mailbox.clearOnRequest(instance.Handler()))
 	mux.HandleFunc("GET /dev/mailbox", mailbox.serveCode)
 	mux.Handle("POST /dev/accounts", newAccountHandler(instance))
-
-	return cors.New(cors.Options{
-		AllowedMethods: []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
-		AllowedHeaders: []string{"*"},
-		ExposedHeaders: []string{auth.RenewedTokenHeader, "Retry-After"},
-	}).Handler(mux)
+	return mux
 }

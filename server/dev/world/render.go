@@ -50,8 +50,8 @@ func (s Style) Render(tile maptile.Tile) image.Image {
 
 	settled := buildSettlements(c.area)
 	var outlines []path
-	for _, place := range settled.villages {
-		outlines = append(outlines, place.getOutline())
+	for _, settlement := range settled.villages {
+		outlines = append(outlines, settlement.getOutline())
 	}
 	c.fill(outlines, s.settlement)
 	if s.hasRelief && tile.Z >= minReliefZoom {
@@ -62,13 +62,13 @@ func (s Style) Render(tile maptile.Tile) image.Image {
 	if s.hasGraticule {
 		s.drawGraticule(c, tile.Bound())
 	}
-	for _, place := range settled.villages {
+	for _, settlement := range settled.villages {
 		switch {
-		case !c.area.contains(place.centre, labelMarginPixels*c.area.metresPerPixel):
-		case place.isTown && tile.Z >= minDetailZoom && (tile.Z > minDetailZoom || place.site.column%2 == 0):
-			c.drawLabel(place.getName(), place.centre, s.label, 12.5)
+		case !c.area.contains(settlement.centre, labelMarginPixels*c.area.metresPerPixel):
+		case settlement.isTown && tile.Z >= minDetailZoom && (tile.Z > minDetailZoom || settlement.site.column%2 == 0):
+			c.drawLabel(settlement.getName(), settlement.centre, s.label, 12.5)
 		case tile.Z >= minVillageZoom:
-			c.drawLabel(place.getName(), place.centre, s.label, 10.5)
+			c.drawLabel(settlement.getName(), settlement.centre, s.label, 10.5)
 		}
 	}
 	return c.picture
@@ -136,11 +136,11 @@ func (s Style) drawWater(c canvas) {
 
 func (s Style) drawRoads(c canvas, settled settlements, zoom maptile.Zoom) {
 	var streets []path
-	for _, place := range settled.villages {
-		if zoom < minStreetZoom || !c.area.contains(place.centre, 1.5*place.radiusM) {
+	for _, settlement := range settled.villages {
+		if zoom < minStreetZoom || !c.area.contains(settlement.centre, 1.5*settlement.radiusM) {
 			continue
 		}
-		villageStreets := place.buildStreets()
+		villageStreets := settlement.buildStreets()
 		streets = append(streets, villageStreets...)
 		if zoom >= minHouseZoom {
 			c.fill(buildHouses(villageStreets, slices.Concat(villageStreets, settled.mainRoads, settled.minorRoads)), s.house)

@@ -28,11 +28,12 @@ var StrictOptions = struct {
 	ResponseErrorHandlerFunc: WriteError,
 }
 
-type strictHandlerFunc = func(c *gin.Context, request any) (any, error)
+// StrictHandlerFunc is the same type as its generated namesakes.
+type StrictHandlerFunc = func(c *gin.Context, request any) (any, error)
 
 // CopyContext is the strict middleware of every package. Gin reuses a context as soon as its
 // handler returns, while database/sql may still read it from another goroutine.
-func CopyContext(next strictHandlerFunc, _ string) strictHandlerFunc {
+func CopyContext(next StrictHandlerFunc, _ string) StrictHandlerFunc {
 	return func(c *gin.Context, request any) (any, error) {
 		return next(c.Copy(), request)
 	}
