@@ -6,9 +6,9 @@
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>{{.}} · Crownline</title>
 <style>
-  :root { color-scheme: light dark; --ground: #fff; --text: #16191d; --muted: #565e68; --panel: #f3f4f6; --accent: #b8400c; }
+  :root { color-scheme: light dark; --ground: #fff; --text: #0b1220; --muted: #48484a; --panel: #f1f3f7; --accent: #0047b3; }
   @media (prefers-color-scheme: dark) {
-    :root { --ground: #111418; --text: #eef0f3; --muted: #a5adb8; --panel: #1d2228; --accent: #ff9561; }
+    :root { --ground: #090d15; --text: #f4f6fa; --muted: #b6becc; --panel: #161c29; --accent: #8fbbff; }
   }
   body { max-width: 38rem; margin: 0 auto; padding: 2rem 1.5rem 3rem; background: var(--ground); color: var(--text); font: 1.0625rem/1.55 Inter, system-ui, sans-serif; }
   header { color: var(--accent); font-size: 0.8125rem; font-weight: 700; letter-spacing: 0.1em; text-transform: uppercase; }
