@@ -6,8 +6,8 @@ import { interpolateVelocity } from '@/features/weather/domain/wind/wind';
 import { estimateWind, type WindSources } from './estimate-wind';
 
 /** The present velocity says less about the future one as time passes and the altitude changes. */
-const VELOCITY_FADE_S = 200;
-const VELOCITY_FADE_HEIGHT_M = 150;
+const VELOCITY_FADE_S = 120;
+const VELOCITY_FADE_HEIGHT_M = 100;
 /** A position older than this is not extrapolated: nothing is predicted from it. */
 const MAX_FIX_AGE_S = 60;
 

@@ -9,12 +9,10 @@ import {
 import type { MeasuredWind, WindBin } from './measured-wind';
 
 /** A fixed count keeps the cost of an estimate independent of the size of the profile. */
-const NEIGHBOUR_BIN_COUNT = 12;
-/** A measurement's weight falls with its altitude difference and its age on these scales. */
-const ALTITUDE_SCALE_M = 30;
-const ALTITUDE_POWER = 2;
+const NEIGHBOUR_BIN_COUNT = 16;
+/** A measurement's weight is halved at this altitude difference, and again at this age. */
+const ALTITUDE_SCALE_M = 15;
 const AGE_SCALE_S = 60;
-const AGE_POWER = 1.5;
 
 /** A measurement replaces the forecast up to the first limit and fades out at the second. */
 const TRUSTED_DIFFERENCE_M = { full: 50, none: 200 };
@@ -56,8 +54,7 @@ function averageBins(
   for (const bin of bins.slice(startIndex, middleIndex + NEIGHBOUR_BIN_COUNT)) {
     const difference = (bin.altitudeMslM - altitudeMslM) / ALTITUDE_SCALE_M;
     const age = Math.abs(timeMs - bin.measuredAtMs) / 1000 / AGE_SCALE_S;
-    const weight =
-      bin.weightS / ((1 + difference * difference) ** ALTITUDE_POWER * (1 + age) ** AGE_POWER);
+    const weight = bin.weightS / ((1 + difference * difference) * (1 + age));
     eastSum += weight * bin.eastMps;
     northSum += weight * bin.northMps;
     weightSum += weight;

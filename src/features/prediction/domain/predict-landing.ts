@@ -20,10 +20,11 @@ const MIN_LAYER_HEIGHT_M = 2;
 
 /** Pilots descend at least this fast to land, then level off and approach in the surface wind. */
 const MIN_APPROACH_DESCENT_RATE_MPS = 1;
-const LEVEL_APPROACH_S = 90;
+const LEVEL_APPROACH_S = 75;
 const APPROACH_HEIGHT_M = 10;
-const MIN_AREA_RADIUS_M = 100;
-const RADIUS_PER_DISTANCE = 0.5;
+/** The radius that held about nine in ten touchdowns of recorded flights. */
+const MIN_AREA_RADIUS_M = 130;
+const RADIUS_PER_DISTANCE = 0.45;
 
 export interface LandingPoint extends LatLon {
   readonly timeToLandingS: number;

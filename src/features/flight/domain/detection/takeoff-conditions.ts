@@ -4,8 +4,10 @@ import { findSampleIndex, type MotionHistory, type MotionSample } from './motion
 const TAKEOFF_SPEED_MPS = 1.5;
 const TAKEOFF_CLIMB_MPS = 0.5;
 export const TAKEOFF_DURATION_MS = 20_000;
-/** Each half must meet the condition, so that one jump of the position is no takeoff. */
-const TAKEOFF_WINDOWS = { count: 2, durationMs: TAKEOFF_DURATION_MS / 2 };
+/** Each part of the 20 s must meet the condition, so that one jump of the position is no takeoff. */
+const SPEED_WINDOWS = { count: 4, durationMs: TAKEOFF_DURATION_MS / 4 };
+/** GPS altitude is noisier than the position, and needs longer windows. */
+const CLIMB_WINDOWS = { count: 2, durationMs: TAKEOFF_DURATION_MS / 2 };
 /** The GPS position drifts by tens of metres for this long after the first fix. */
 const GPS_WARM_UP_MS = 60_000;
 
@@ -23,23 +25,20 @@ function isWarmedUp(history: MotionHistory, timeMs: number): boolean {
  * drifts during the warm-up has no Doppler speed, and its altitude drifts too.
  */
 export function hasTakeoffSpeed(history: MotionHistory, sample: MotionSample): boolean {
-  const [first, second] = measureWindows(history, sample.timeMs, TAKEOFF_WINDOWS) ?? [];
-  if (!first || !second) return false;
-  const keepsDirection = first.eastMps * second.eastMps + first.northMps * second.northMps > 0;
-  if (!keepsDirection || Math.min(first.speedMps, second.speedMps) <= TAKEOFF_SPEED_MPS)
-    return false;
+  const motions = measureWindows(history, sample.timeMs, SPEED_WINDOWS);
+  const overall = measureMotion(history, sample.timeMs, TAKEOFF_DURATION_MS);
+  if (!motions || !overall) return false;
+  if (![overall, ...motions].every(({ speedMps }) => speedMps > TAKEOFF_SPEED_MPS)) return false;
   if (sample.dopplerSpeedMps !== null) return sample.dopplerSpeedMps > TAKEOFF_SPEED_MPS;
-  const isLevel = [first, second].every(
-    (motion) => Math.abs(motion.verticalSpeedMps) <= TAKEOFF_CLIMB_MPS
-  );
-  return isLevel || second.isBarometric || isWarmedUp(history, sample.timeMs);
+  const isLevel = motions.every((motion) => Math.abs(motion.verticalSpeedMps) <= TAKEOFF_CLIMB_MPS);
+  return isLevel || overall.isBarometric || isWarmedUp(history, sample.timeMs);
 }
 
 /** Whether the vertical speed was over 0.5 m/s for the last 20 s. */
 export function hasTakeoffClimb(history: MotionHistory, { timeMs }: MotionSample): boolean {
   const isGpsUsable = isWarmedUp(history, timeMs);
   return (
-    measureWindows(history, timeMs, TAKEOFF_WINDOWS)?.every(
+    measureWindows(history, timeMs, CLIMB_WINDOWS)?.every(
       (motion) =>
         motion.verticalSpeedMps > TAKEOFF_CLIMB_MPS && (motion.isBarometric || isGpsUsable)
     ) ?? false
