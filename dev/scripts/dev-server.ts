@@ -7,6 +7,8 @@ import { runCommand } from '../../scripts/run-command';
 import { formatLoopbackUrl } from './http-server';
 
 const BINARY_PATH = resolveProjectPath('.cache/dev-server');
+/** Without the VCS stamp a new commit causes no relink, and without DWARF a link is faster. */
+const BUILD_FLAGS = ['-buildvcs=false', '-ldflags=-w'];
 const START_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 100;
 
@@ -54,8 +56,7 @@ async function waitUntilReady(server: DevServer): Promise<void> {
 
 /** Builds and starts server/dev, and resolves once it is ready. The caller stops its process. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  // Without the VCS stamp, a new commit alone does not cause a relink.
-  await runCommand('go', ['-C', 'server', 'build', '-buildvcs=false', '-o', BINARY_PATH, './dev']);
+  await runCommand('go', ['-C', 'server', 'build', ...BUILD_FLAGS, '-o', BINARY_PATH, './dev']);
   const child = spawn(BINARY_PATH, {
     cwd: resolveProjectPath('server'),
     env: { ...process.env, ...options.environment, HOST: options.host, PORT: `${options.port}` },

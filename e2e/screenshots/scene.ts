@@ -3,13 +3,14 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import type { Device } from '../support/client';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { VIEWPORTS } from '../support/viewports';
 import { readCaptureRequest } from './capture-request';
 import { THEME_SETTERS } from './themes';
 
 /** Longer than the app's transitions and camera moves, which emit no completion event. */
 const SETTLE_DURATION_MS = 700;
+const MAP_TIMEOUT_MS = 15_000;
 
 interface SceneFixtures {
   /** Saves the current state of `device`, by default the newest, in each size and theme. */
@@ -19,6 +20,12 @@ interface SceneFixtures {
 async function waitUntilSettled(page: Page): Promise<void> {
   await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.waitForTimeout(SETTLE_DURATION_MS);
+  await page
+    .locator('[data-testid=map][aria-busy=true]:visible')
+    .first()
+    .waitFor({ state: 'hidden', timeout: MAP_TIMEOUT_MS })
+    // A scene may hold back tiles on purpose.
+    .catch(() => console.warn(`The map was still loading after ${MAP_TIMEOUT_MS} ms.`));
 }
 
 async function captureVariants(name: string, device: Device): Promise<void> {
@@ -47,4 +54,4 @@ export const scene = test.extend<SceneFixtures>({
   },
 });
 
-export { expect } from '../support/fixtures';
+export { expect };

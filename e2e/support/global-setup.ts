@@ -20,6 +20,9 @@ const SERVER_LOG_PATH = resolveProjectPath('test-results/server.log');
 
 /** Starts the dev server and serves the preview; workers read both addresses from the environment. */
 export default async function startServices(): Promise<() => Promise<void>> {
+  // Playwright runs the teardown on SIGINT, but not on SIGTERM.
+  process.on('SIGTERM', () => process.kill(process.pid, 'SIGINT'));
+
   const previewDirectory = await buildPreview();
 
   fs.mkdirSync(path.dirname(SERVER_LOG_PATH), { recursive: true });
