@@ -40,6 +40,9 @@ function createMap(container: HTMLElement, camera: MapCamera): MapLibreMap {
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
+  // Screenshots wait for this attribute, because a resize blanks the canvas until the next render.
+  map.on('resize', () => (container.ariaBusy = 'true'));
+  map.on('render', () => (container.ariaBusy = String(!map.areTilesLoaded())));
   return map;
 }
 
