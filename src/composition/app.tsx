@@ -3,7 +3,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -18,9 +18,14 @@ import { DependenciesContext } from './dependencies-context';
 
 const routes = require.context('../app');
 
+/** A component of its own, because rendering ExpoRoot again would reset every screen. */
+function SystemThemeProvider({ children }: { readonly children: ReactNode }) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <ThemeContext value={themes[scheme].regular}>{children}</ThemeContext>;
+}
+
 export function App({ dependencies }: { readonly dependencies: Dependencies }) {
   const [toastStore] = useState(createToastStore);
-  const systemTheme = themes[useColorScheme() === 'dark' ? 'dark' : 'light'].regular;
   const [areFontsLoaded, fontError] = useFonts({
     Inter_400Regular,
     Inter_600SemiBold,
@@ -34,9 +39,9 @@ export function App({ dependencies }: { readonly dependencies: Dependencies }) {
         <PlatformContext value={dependencies.platform}>
           <SessionContext value={dependencies.sessionStore}>
             <ToastContext value={toastStore}>
-              <ThemeContext value={systemTheme}>
+              <SystemThemeProvider>
                 <ExpoRoot context={routes} />
-              </ThemeContext>
+              </SystemThemeProvider>
             </ToastContext>
           </SessionContext>
         </PlatformContext>

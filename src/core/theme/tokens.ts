@@ -111,6 +111,7 @@ export const fixedColors = {
   cautionFill: '#FFC400',
   nightSky: '#0B2A66',
   sky: '#0047B3',
+  paleSky: '#7C9BD9',
   dawn: '#FF7A1A',
   haze: '#FFD9B0',
   fabric: '#FFF6EA',

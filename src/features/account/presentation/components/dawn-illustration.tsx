@@ -1,3 +1,4 @@
+import { formatHex, interpolate, samples } from 'culori';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
@@ -12,17 +13,14 @@ const RIDGE_PATHS = [
   'M0 286c50-22 96-20 150-6s100 4 140-8 74-4 100 6v62H0z',
   'M0 300c70-6 110 16 190 12s130-22 200-14v42H0z',
 ];
-const RIDGE_OPACITIES = [0.28, 0.55, 1];
 
-function Balloon({
-  transform,
-  opacity = 1,
-}: {
-  readonly transform: string;
-  readonly opacity?: number;
-}) {
+const RIDGE_COLORS = samples(RIDGE_PATHS.length).map((fraction) =>
+  formatHex(interpolate([fixedColors.paleSky, fixedColors.nightSky])(fraction))
+);
+
+function Balloon({ transform }: { readonly transform: string }) {
   return (
-    <G transform={transform} opacity={opacity}>
+    <G transform={transform}>
       <Path d={ENVELOPE_PATH} fill={fixedColors.haze} />
       <Path d={ENVELOPE_PATH} fill={fixedColors.fabric} transform="scale(0.72 1)" />
       <Path d={ENVELOPE_PATH} fill={fixedColors.dawn} transform="scale(0.3 1)" />
@@ -35,23 +33,24 @@ function Balloon({
 export function DawnIllustration() {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 390 340" preserveAspectRatio="xMidYMax slice">
+      <Svg width="100%" height="100%" viewBox="0 -260 390 600" preserveAspectRatio="xMidYMax slice">
         <Defs>
           <LinearGradient id="dawn-sky" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={fixedColors.nightSky} />
-            <Stop offset="0.5" stopColor={fixedColors.sky} />
-            <Stop offset="0.8" stopColor={fixedColors.haze} />
+            <Stop offset="0.1" stopColor={fixedColors.nightSky} />
+            <Stop offset="0.52" stopColor={fixedColors.sky} />
+            <Stop offset="0.72" stopColor={fixedColors.paleSky} />
+            <Stop offset="0.85" stopColor={fixedColors.haze} />
           </LinearGradient>
         </Defs>
-        <Rect width="390" height="340" fill="url(#dawn-sky)" />
-        <Circle cx="205" cy="256" r="44" fill={fixedColors.dawn} opacity={0.25} />
-        <Circle cx="205" cy="256" r="26" fill={fixedColors.dawn} />
+        <Rect y="-260" width="390" height="600" fill="url(#dawn-sky)" />
+        <Circle cx="178" cy="250" r="46" fill={fixedColors.dawn} opacity={0.25} />
+        <Circle cx="178" cy="250" r="28" fill={fixedColors.dawn} />
         {RIDGE_PATHS.map((path, index) => (
-          <Path key={path} d={path} fill={fixedColors.nightSky} opacity={RIDGE_OPACITIES[index]} />
+          <Path key={path} d={path} fill={RIDGE_COLORS[index]} />
         ))}
-        <Balloon transform="translate(310 172) scale(1.5)" />
-        <Balloon transform="translate(132 198) scale(0.48)" opacity={0.9} />
-        <Balloon transform="translate(64 212) scale(0.28)" opacity={0.8} />
+        <Balloon transform="translate(282 108) scale(2.3)" />
+        <Balloon transform="translate(112 160) scale(0.8)" />
+        <Balloon transform="translate(52 204) scale(0.4)" />
       </Svg>
     </View>
   );
