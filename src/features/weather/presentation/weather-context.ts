@@ -1,0 +1,35 @@
+import { useStore } from 'zustand';
+
+import { createRequiredContext } from '@/core/context/create-required-context';
+
+import type { Forecast } from '../domain/forecast/forecast';
+import type { WeatherRepository } from '../domain/weather-repository';
+import type { WindProfile } from '../domain/wind/wind';
+import type { LocalWeatherStore } from './stores/local-weather-store';
+import type {
+  WeatherSelectionState,
+  WeatherSelectionStore,
+} from './stores/weather-selection-store';
+
+export const [WeatherContext, useWeatherFeature] = createRequiredContext<{
+  readonly repository: WeatherRepository;
+  readonly selectionStore: WeatherSelectionStore;
+  readonly localStore: LocalWeatherStore;
+}>('WeatherContext');
+
+/** Reads the model, place and hour that are chosen on the Weather tab. */
+export function useWeatherSelection<Selected>(
+  select: (state: WeatherSelectionState) => Selected
+): Selected {
+  return useStore(useWeatherFeature().selectionStore, select);
+}
+
+/** Returns the forecast around the phone. It follows the position while location updates run. */
+export function useLocalForecast(): Forecast | null {
+  return useStore(useWeatherFeature().localStore, ({ forecast }) => forecast);
+}
+
+/** Returns the forecast wind that the flight computer is using. */
+export function useLocalWindProfile(): WindProfile | null {
+  return useStore(useWeatherFeature().localStore, ({ windProfile }) => windProfile);
+}
