@@ -200,6 +200,42 @@ paths:
               schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Failure' }
 
+  /weather:
+    get:
+      tags: [weather]
+      operationId: getWeather
+      summary: Get the hourly forecasts of the models that cover a position
+      description: |
+        Models are tried finest first, after `model`, until `limit` have answered. Models not tried
+        are in no list. When none answers, the response is 503 `provider_unavailable`.
+      parameters:
+        - $ref: '#/components/parameters/Latitude'
+        - $ref: '#/components/parameters/Longitude'
+        - { name: model, in: query, description: The model to try first., schema: { $ref: '#/components/schemas/WeatherModel' } }
+        - { name: limit, in: query, description: By default all models., schema: { type: integer, minimum: 1 } }
+      responses:
+        '200':
+          description: The forecasts, gzip-encoded when the request accepts it.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WeatherForecastSet' }
+        default: { $ref: '#/components/responses/Failure' }
+  /metar/nearest:
+    get:
+      tags: [weather]
+      operationId: getAirportWeather
+      summary: Get the nearest airport reports and the nearest TAF, within 100 km
+      parameters:
+        - $ref: '#/components/parameters/Latitude'
+        - $ref: '#/components/parameters/Longitude'
+      responses:
+        '200':
+          description: The reports. An area without airports has an empty list.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AirportWeather' }
+        default: { $ref: '#/components/responses/Failure' }
+
   /airspaces:
     get:
       tags: [airspace]
@@ -439,6 +475,8 @@ components:
     metricsToken: { type: http, scheme: bearer, description: The value of METRICS_TOKEN. }
 
   parameters:
+    Latitude: { name: lat, in: query, required: true, schema: { type: number, format: double, minimum: -90, maximum: 90 } }
+    Longitude: { name: lon, in: query, required: true, schema: { type: number, format: double, minimum: -180, maximum: 180 } }
     BoundingBox:
       name: bbox
       in: query
@@ -628,6 +666,87 @@ components:
           type: array
           items: { $ref: '#/components/schemas/TileLayer' }
         terrainAttribution: { type: string, description: Absent when no terrain source is configured. }
+
+    WeatherModel:
+      type: string
+      enum: [icon_d2, arome, ukmo_uk, icon_eu, ukmo_global, ecmwf, gfs]
+    WeatherHour:
+      type: object
+      description: A value that the model does not provide is null.
+      required:
+        [validAt, wind, gustMps, temperatureC, dewPointC, qnhHpa, visibilityM, precipitationMm, capeJPerKg, cloudCoverPercent]
+      properties:
+        validAt: { type: integer, format: int64 }
+        wind:
+          type: array
+          description: Layers above the ground, lowest first, each `[metres MSL, from degrees true, m/s]`.
+          items: { type: array, minItems: 3, maxItems: 3, items: { type: number, format: double } }
+        gustMps: { type: number, format: double, nullable: true, description: The maximum at 10 m in the preceding hour. }
+        temperatureC: { type: number, format: double, nullable: true }
+        dewPointC: { type: number, format: double, nullable: true }
+        qnhHpa: { type: number, format: double, nullable: true, description: Derived from the surface pressure. }
+        visibilityM: { type: number, format: double, nullable: true }
+        precipitationMm: { type: number, format: double, nullable: true, description: The sum of the preceding hour. }
+        capeJPerKg: { type: number, format: double, nullable: true }
+        cloudCoverPercent: { type: number, format: double, nullable: true }
+    WeatherForecast:
+      type: object
+      required: [model, groundElevationM, fetchedAt, hours]
+      properties:
+        model: { $ref: '#/components/schemas/WeatherModel' }
+        groundElevationM: { type: number, format: double, description: The height of the model's grid cell. }
+        fetchedAt: { type: integer, format: int64, description: Hours old while the provider fails. }
+        hours:
+          type: array
+          description: From the previous hour up to three days ahead.
+          items: { $ref: '#/components/schemas/WeatherHour' }
+    WeatherForecastSet:
+      type: object
+      required: [forecasts, uncoveredModels, unavailableModels]
+      properties:
+        forecasts: { type: array, items: { $ref: '#/components/schemas/WeatherForecast' } }
+        uncoveredModels: { type: array, items: { $ref: '#/components/schemas/WeatherModel' } }
+        unavailableModels: { type: array, items: { $ref: '#/components/schemas/WeatherModel' } }
+    AirportReport:
+      type: object
+      description: A METAR. A value that it does not report is null.
+      required:
+        [stationId, name, lat, lon, observedAt, qnhHpa, windFromDeg, windSpeedMps, gustMps, temperatureC, dewPointC, rawText]
+      properties:
+        stationId: { type: string }
+        name: { type: string }
+        lat: { type: number, format: double }
+        lon: { type: number, format: double }
+        observedAt: { type: integer, format: int64 }
+        qnhHpa: { type: number, format: double, nullable: true }
+        windFromDeg: { type: number, format: double, nullable: true, description: Degrees true. Null for variable or calm wind. }
+        windSpeedMps: { type: number, format: double, nullable: true }
+        gustMps: { type: number, format: double, nullable: true }
+        temperatureC: { type: number, format: double, nullable: true }
+        dewPointC: { type: number, format: double, nullable: true }
+        rawText: { type: string }
+    AirportForecast:
+      type: object
+      description: A TAF.
+      required: [stationId, lat, lon, issuedAt, validTo, rawText]
+      properties:
+        stationId: { type: string }
+        lat: { type: number, format: double }
+        lon: { type: number, format: double }
+        issuedAt: { type: integer, format: int64 }
+        validTo: { type: integer, format: int64 }
+        rawText: { type: string }
+    AirportWeather:
+      type: object
+      required: [fetchedAt, reports, isTafUnavailable]
+      properties:
+        fetchedAt: { type: integer, format: int64 }
+        reports:
+          type: array
+          description: The nearest five stations, then the nearest with a fresh QNH if they have none.
+          items: { $ref: '#/components/schemas/AirportReport' }
+        taf: { $ref: '#/components/schemas/AirportForecast' }
+        isTafUnavailable: { type: boolean, description: The provider call for TAFs failed. }
 
     Coverage:
       type: string

@@ -8,6 +8,7 @@ import { createSettingsFeature } from './features/settings';
 import { createSyncFeature } from './features/sync';
 import { createTerrainFeature } from './features/terrain';
 import { createWarningsFeature } from './features/warnings';
+import { createWeatherFeature } from './features/weather';
 
 /** Builds one account's features in dependency order. Each names the earlier ones that it uses. */
 export function createAccountDependencies(resources: AccountResources) {
@@ -18,8 +19,11 @@ export function createAccountDependencies(resources: AccountResources) {
   const terrain = createTerrainFeature(context);
   const flight = createFlightFeature(context);
   const qnh = createQnhFeature(context);
+  const weather = createWeatherFeature(context, { qnh });
   const offline = createOfflineFeature(context);
-  const recording = createRecordingFeature(context, { terrain, flight, qnh });
+  const recording = createRecordingFeature(context, { terrain, flight, qnh }, [
+    weather.inputProvider,
+  ]);
   const logbook = createLogbookFeature(context, { flight });
   const warnings = createWarningsFeature(context, { settings, recording });
 
@@ -30,6 +34,7 @@ export function createAccountDependencies(resources: AccountResources) {
     terrain,
     flight,
     qnh,
+    weather,
     offline,
     recording,
     warnings,

@@ -8,6 +8,7 @@ import { SyncContext } from '@/features/sync/presentation/sync-context';
 import { TerrainContext } from '@/features/terrain/presentation/terrain-context';
 import { WarningsContext } from '@/features/warnings/presentation/warnings-context';
 import { QnhContext } from '@/features/weather/presentation/qnh-context';
+import { WeatherContext } from '@/features/weather/presentation/weather-context';
 
 import type { AccountDependencies } from './account-dependencies';
 
@@ -24,6 +25,7 @@ export function AccountProviders({ account, children }: AccountProvidersProps) {
     <TerrainContext key="terrain" value={account.terrain} />,
     <LogbookContext key="logbook" value={account.logbook} />,
     <QnhContext key="qnh" value={account.qnh} />,
+    <WeatherContext key="weather" value={account.weather} />,
     <OfflineContext key="offline" value={account.offline} />,
     <RecordingContext key="recording" value={account.recording} />,
     <WarningsContext key="warnings" value={account.warnings} />,

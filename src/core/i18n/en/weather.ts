@@ -1,4 +1,13 @@
 export const weather = {
+  models: {
+    icon_d2: 'ICON-D2',
+    arome: 'AROME',
+    ukmo_uk: 'UKMO UK',
+    icon_eu: 'ICON-EU',
+    ukmo_global: 'UKMO Global',
+    ecmwf: 'ECMWF',
+    gfs: 'GFS',
+  },
   qnh: {
     title: 'Pressure setting',
     field: 'QNH',
