@@ -31,6 +31,15 @@ export function createDriftModel(flightState: FlightState, wind: WindSources): D
   const fixAgeS = Math.max(0, wind.timeMs - flightState.fixAtMs) / 1000;
   if (startAltitudeM === null || fixAgeS > MAX_FIX_AGE_S) return null;
 
+  // Trajectories come back to the same altitudes, and the estimate is their main cost.
+  const profileVelocities = new Map<number, Velocity>();
+  const getProfileVelocity = (altitudeMslM: number) => {
+    const result =
+      profileVelocities.get(altitudeMslM) ?? estimateWind(wind, altitudeMslM) ?? velocity;
+    profileVelocities.set(altitudeMslM, result);
+    return result;
+  };
+
   return {
     position: offsetPosition(position, velocity.eastMps * fixAgeS, velocity.northMps * fixAgeS),
     altitudeMslM: startAltitudeM,
@@ -40,8 +49,7 @@ export function createDriftModel(flightState: FlightState, wind: WindSources): D
       const presentShare = Math.exp(
         -elapsedS / VELOCITY_FADE_S - heightChangeM / VELOCITY_FADE_HEIGHT_M
       );
-      const profileVelocity = estimateWind(wind, altitudeMslM) ?? velocity;
-      return interpolateVelocity(profileVelocity, velocity, presentShare);
+      return interpolateVelocity(getProfileVelocity(altitudeMslM), velocity, presentShare);
     },
   };
 }

@@ -13,10 +13,10 @@ const MIN_DESCENT_RATE_MPS = 0.1;
 const AREA_FADE_MS = 5_000;
 
 /** The descent to the ground below is split into this many layers, which bounds the cost. */
-const LAYER_COUNT = 16;
+const LAYER_COUNT = 10;
 /** Terrain that falls away is followed for this many layers, and then taken as flat. */
-const MAX_LAYER_COUNT = 48;
-const MIN_LAYER_HEIGHT_M = 2;
+const MAX_LAYER_COUNT = 24;
+const MIN_LAYER_HEIGHT_M = 10;
 
 /** Pilots descend at least this fast to land, then level off and approach in the surface wind. */
 const MIN_APPROACH_DESCENT_RATE_MPS = 1;

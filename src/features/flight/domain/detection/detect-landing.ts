@@ -19,9 +19,9 @@ const SHORT_WINDOW_VERTICAL_SPEED_MPS = 0.5;
 /** The long window still shows a descent for about this long after it has ended. */
 const LONG_WINDOW_LAG_MS = 45_000;
 
-/** Within these, the crew is walking the balloon to where it is packed. */
+/** Within these, the crew is walking the balloon to where it is packed, or GPS is wandering. */
 const REST_RADIUS_M = 100;
-const REST_HEIGHT_M = 15;
+const REST_HEIGHT_M = 30;
 /** No error of terrain data or GPS puts a vehicle this high. */
 const CERTAIN_FLIGHT_AGL_M = 150;
 

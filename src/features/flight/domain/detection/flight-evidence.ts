@@ -4,6 +4,7 @@ import { measureWindows } from './measure-motion';
 import {
   computeClimbM,
   findSampleIndex,
+  isWarmedUp,
   type MotionHistory,
   type MotionSample,
 } from './motion-history';
@@ -52,10 +53,13 @@ function computeTerrainRiseM(from: MotionSample, to: MotionSample): number | nul
   return to.groundElevationM - from.groundElevationM;
 }
 
+function isBarometric(start: MotionSample, end: MotionSample): boolean {
+  return start.pressureAltitudeM !== null && end.pressureAltitudeM !== null;
+}
+
 function getClearChangeM(start: MotionSample, end: MotionSample, distanceM: number): number {
   const durationS = (end.timeMs - start.timeMs) / 1000;
-  const isBarometric = start.pressureAltitudeM !== null && end.pressureAltitudeM !== null;
-  if (!isBarometric && distanceM < MAX_REST_SPEED_MPS * durationS)
+  if (!isBarometric(start, end) && distanceM < MAX_REST_SPEED_MPS * durationS)
     return CLEAR_GPS_CHANGE_AT_REST_M;
   const changeM = computeClimbM(start, end) > 0 ? CLEAR_CLIMB_M : CLEAR_DESCENT_M;
   return Math.max(changeM, MIN_CLEAR_RATE_MPS * durationS);
@@ -65,7 +69,7 @@ function getClearChangeM(start: MotionSample, end: MotionSample, distanceM: numb
 function hasClearHeightChange(context: EvidenceContext, durationMs: number): boolean {
   const { history, sample } = context;
   const start = findSample(history, sample.timeMs - durationMs);
-  if (!start) return false;
+  if (!start || !(isBarometric(start, sample) || isWarmedUp(history, start.timeMs))) return false;
   const climbM = computeClimbM(start, sample);
   const terrainRiseM = computeTerrainRiseM(start, sample);
   const gainM = climbM - (terrainRiseM ?? 0);

@@ -1,7 +1,12 @@
 import { normalizeLongitude, toRadians } from '@/core/geo/angles';
 import { METRES_PER_DEGREE, type Velocity } from '@/core/geo/local-projection';
 
-import { findSampleIndex, type MotionHistory, type MotionSample } from './motion-history';
+import {
+  type Altitudes,
+  findSampleIndex,
+  type MotionHistory,
+  type MotionSample,
+} from './motion-history';
 
 /** The mean motion over a time window. */
 export interface Motion extends Velocity {
@@ -12,29 +17,69 @@ export interface Motion extends Velocity {
   readonly hasRepeatedPosition: boolean;
 }
 
-/** Returns the least-squares slope per second of the values that are not null. */
-function fitSlope(
-  samples: readonly MotionSample[],
-  originMs: number,
-  getValue: (sample: MotionSample) => number | null
-): number {
+/** Returns the least-squares slope per second of one altitude, over the samples that have it. */
+function fitVerticalSpeedMps(samples: readonly MotionSample[], key: keyof Altitudes): number {
+  const originMs = samples[0]?.timeMs ?? 0;
   let count = 0;
   let timeSum = 0;
-  let valueSum = 0;
   let squaredTimeSum = 0;
+  let altitudeSum = 0;
   let productSum = 0;
   for (const sample of samples) {
-    const value = getValue(sample);
-    if (value === null) continue;
+    const altitudeM = sample[key];
+    if (altitudeM === null) continue;
     const timeS = (sample.timeMs - originMs) / 1000;
     count += 1;
     timeSum += timeS;
-    valueSum += value;
     squaredTimeSum += timeS * timeS;
-    productSum += timeS * value;
+    altitudeSum += altitudeM;
+    productSum += timeS * altitudeM;
   }
   if (count < 2) return 0;
-  return (count * productSum - timeSum * valueSum) / (count * squaredTimeSum - timeSum * timeSum);
+  return (count * productSum - timeSum * altitudeSum) / (count * squaredTimeSum - timeSum ** 2);
+}
+
+/** `samples` holds `first` and at least one more. One pass fits both axes: this runs for each fix. */
+function fitMotion(samples: readonly MotionSample[], first: MotionSample): Motion {
+  let timeSum = 0;
+  let squaredTimeSum = 0;
+  let latSum = 0;
+  let latProductSum = 0;
+  let lonSum = 0;
+  let lonProductSum = 0;
+  let isBarometric = true;
+  let hasRepeatedPosition = false;
+  let previous: MotionSample | undefined;
+  for (const sample of samples) {
+    const timeS = (sample.timeMs - first.timeMs) / 1000;
+    const lat = sample.lat - first.lat;
+    const lon = normalizeLongitude(sample.lon - first.lon);
+    timeSum += timeS;
+    squaredTimeSum += timeS * timeS;
+    latSum += lat;
+    latProductSum += timeS * lat;
+    lonSum += lon;
+    lonProductSum += timeS * lon;
+    isBarometric &&= sample.pressureAltitudeM !== null;
+    hasRepeatedPosition ||= sample.lat === previous?.lat && sample.lon === previous.lon;
+    previous = sample;
+  }
+  const count = samples.length;
+  const scale = METRES_PER_DEGREE / (count * squaredTimeSum - timeSum ** 2);
+  const northMps = scale * (count * latProductSum - timeSum * latSum);
+  const eastMps =
+    scale * (count * lonProductSum - timeSum * lonSum) * Math.cos(toRadians(first.lat));
+  return {
+    eastMps,
+    northMps,
+    speedMps: Math.hypot(eastMps, northMps),
+    verticalSpeedMps: fitVerticalSpeedMps(
+      samples,
+      isBarometric ? 'pressureAltitudeM' : 'gpsAltitudeM'
+    ),
+    isBarometric,
+    hasRepeatedPosition,
+  };
 }
 
 /**
@@ -51,25 +96,7 @@ export function measureMotion(
   const startIndex = Math.min(endIndex - 1, findSampleIndex(history.samples, endMs - durationMs));
   const first = history.samples[startIndex];
   if (!first || first.timeMs < history.continuousSinceMs) return null;
-
-  const samples = history.samples.slice(startIndex, endIndex + 1);
-  const isBarometric = samples.every((sample) => sample.pressureAltitudeM !== null);
-  const metresPerLonDegree = METRES_PER_DEGREE * Math.cos(toRadians(first.lat));
-  const eastMps =
-    metresPerLonDegree * fitSlope(samples, endMs, ({ lon }) => normalizeLongitude(lon - first.lon));
-  const northMps = METRES_PER_DEGREE * fitSlope(samples, endMs, ({ lat }) => lat - first.lat);
-  return {
-    eastMps,
-    northMps,
-    speedMps: Math.hypot(eastMps, northMps),
-    verticalSpeedMps: fitSlope(samples, endMs, (sample) =>
-      isBarometric ? sample.pressureAltitudeM : sample.gpsAltitudeM
-    ),
-    isBarometric,
-    hasRepeatedPosition: samples.some(
-      ({ lat, lon }, index) => lat === samples[index + 1]?.lat && lon === samples[index + 1]?.lon
-    ),
-  };
+  return fitMotion(history.samples.slice(startIndex, endIndex + 1), first);
 }
 
 /** Measures `count` consecutive windows that end at `endMs`, oldest first; null if one is missing. */

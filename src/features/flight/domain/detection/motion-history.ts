@@ -7,6 +7,8 @@ import type { TrackPoint } from '../track-point';
 const HISTORY_DURATION_MS = 300_000;
 /** Fixes farther apart than this leave a gap, about which nothing is assumed. */
 export const MAX_FIX_INTERVAL_MS = 30_000;
+/** The GPS position drifts by tens of metres for this long after the first fix. */
+const GPS_WARM_UP_MS = 60_000;
 
 /** Altitudes are kept per source, so that neither a QNH change nor a switch of source is a climb. */
 export interface Altitudes {
@@ -45,6 +47,10 @@ export function appendMotionSample(history: MotionHistory, sample: MotionSample)
   samples.push(sample);
   const hasGap = sample.timeMs - previous.timeMs > MAX_FIX_INTERVAL_MS;
   return { samples, continuousSinceMs: hasGap ? sample.timeMs : history.continuousSinceMs };
+}
+
+export function isWarmedUp(history: MotionHistory, timeMs: number): boolean {
+  return timeMs - history.continuousSinceMs >= GPS_WARM_UP_MS;
 }
 
 /** Returns the index of the last sample at or before `timeMs`, or -1. */

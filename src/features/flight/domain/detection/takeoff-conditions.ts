@@ -1,34 +1,33 @@
 import { measureMotion, measureWindows } from './measure-motion';
-import { findSampleIndex, type MotionHistory, type MotionSample } from './motion-history';
+import {
+  findSampleIndex,
+  isWarmedUp,
+  type MotionHistory,
+  type MotionSample,
+} from './motion-history';
 
 const TAKEOFF_SPEED_MPS = 1.5;
 const TAKEOFF_CLIMB_MPS = 0.5;
 export const TAKEOFF_DURATION_MS = 20_000;
 /** Each part of the 20 s must meet the condition, so that one jump of the position is no takeoff. */
-const SPEED_WINDOWS = { count: 4, durationMs: TAKEOFF_DURATION_MS / 4 };
-/** GPS altitude is noisier than the position, and needs longer windows. */
-const CLIMB_WINDOWS = { count: 2, durationMs: TAKEOFF_DURATION_MS / 2 };
-/** The GPS position drifts by tens of metres for this long after the first fix. */
-const GPS_WARM_UP_MS = 60_000;
+const TAKEOFF_WINDOWS = { count: 4, durationMs: TAKEOFF_DURATION_MS / 4 };
 
 const MOVEMENT_WINDOW_MS = 20_000;
 const MOVEMENT_STEP_MS = 2_000;
 const MOVEMENT_SPEED_MPS = 0.6;
 const MOVEMENT_CLIMB_MPS = 0.15;
-
-function isWarmedUp(history: MotionHistory, timeMs: number): boolean {
-  return timeMs - history.continuousSinceMs >= GPS_WARM_UP_MS;
-}
+const STALE_LOOKBACK_MS = 90_000;
+const STALE_LOOKBACK_SPEED_MPS = 1;
 
 /**
  * Whether the speed was over 1.5 m/s, in one general direction, for the last 20 s. A position that
  * drifts during the warm-up has no Doppler speed, and its altitude drifts too.
  */
 export function hasTakeoffSpeed(history: MotionHistory, sample: MotionSample): boolean {
-  const motions = measureWindows(history, sample.timeMs, SPEED_WINDOWS);
   const overall = measureMotion(history, sample.timeMs, TAKEOFF_DURATION_MS);
-  if (!motions || !overall) return false;
-  if (![overall, ...motions].every(({ speedMps }) => speedMps > TAKEOFF_SPEED_MPS)) return false;
+  if (!overall || overall.speedMps <= TAKEOFF_SPEED_MPS) return false;
+  const motions = measureWindows(history, sample.timeMs, TAKEOFF_WINDOWS);
+  if (!motions?.every(({ speedMps }) => speedMps > TAKEOFF_SPEED_MPS)) return false;
   if (sample.dopplerSpeedMps !== null) return sample.dopplerSpeedMps > TAKEOFF_SPEED_MPS;
   const isLevel = motions.every((motion) => Math.abs(motion.verticalSpeedMps) <= TAKEOFF_CLIMB_MPS);
   return isLevel || overall.isBarometric || isWarmedUp(history, sample.timeMs);
@@ -38,11 +37,17 @@ export function hasTakeoffSpeed(history: MotionHistory, sample: MotionSample): b
 export function hasTakeoffClimb(history: MotionHistory, { timeMs }: MotionSample): boolean {
   const isGpsUsable = isWarmedUp(history, timeMs);
   return (
-    measureWindows(history, timeMs, CLIMB_WINDOWS)?.every(
+    measureWindows(history, timeMs, TAKEOFF_WINDOWS)?.every(
       (motion) =>
         motion.verticalSpeedMps > TAKEOFF_CLIMB_MPS && (motion.isBarometric || isGpsUsable)
     ) ?? false
   );
+}
+
+/** A position that repeats between two fast movements is a stale fix, not a stop. */
+function wasFastBefore(history: MotionHistory, timeMs: number): boolean {
+  const motion = measureMotion(history, timeMs, STALE_LOOKBACK_MS);
+  return motion !== null && motion.speedMps > STALE_LOOKBACK_SPEED_MPS;
 }
 
 /**
@@ -63,7 +68,7 @@ export function findMovementStartMs(
     }
     const isMoving =
       motion.speedMps > MOVEMENT_SPEED_MPS || motion.verticalSpeedMps > MOVEMENT_CLIMB_MPS;
-    if (!isMoving) break;
+    if (!isMoving && !(motion.hasRepeatedPosition && wasFastBefore(history, startMs))) break;
   }
   const boundedMs = Math.max(startMs, earliestMs, history.continuousSinceMs);
   const nextIndex = findSampleIndex(history.samples, boundedMs - 1) + 1;

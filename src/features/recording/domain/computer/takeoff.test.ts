@@ -50,6 +50,15 @@ describe.each(DEVICES)('takeoff with $name', ({ options }) => {
     );
   });
 
+  it('backdates the takeoff across stale fixes', () => {
+    const script = createArmed().wait(200);
+    const startMs = script.timeMs;
+    script.move({ durationS: 100, speedMps: 1.4 });
+    const stale = { ...script.position, speedMps: 0 };
+    script.move({ durationS: 25, speedMps: 1.4 }, (fix) => ({ ...fix, ...stale })).climb();
+    expect(Math.abs(script.state.takeoffAtMs! - startMs)).toBeLessThanOrEqual(20_000);
+  });
+
   it('stays armed after one fix 200 m away', () => {
     const script = createArmed()
       .wait(90)
