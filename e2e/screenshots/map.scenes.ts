@@ -19,7 +19,7 @@ scene('map in flight', async ({ openClient, capture }) => {
 
   await page.getByRole('button', { name: 'Stop recording' }).click();
   await capture('map-confirm-stop');
-  await page.getByRole('button', { name: 'Keep on' }).click();
+  await page.getByRole('button', { name: 'Keep going' }).click();
 
   await simulator.setGpsEnabled(false);
   await simulator.move({ durationS: 40, speedMps: 5 });

@@ -64,6 +64,8 @@ export async function openDevice(
   const context = await browser.newContext({
     viewport: VIEWPORTS[options.viewport ?? 'large'],
     colorScheme: options.colorScheme ?? 'light',
+    // Without a GPU, every animated frame of the map costs tens of milliseconds.
+    reducedMotion: 'reduce',
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     storageState: createDeviceStorage(previewUrl, account, permission),

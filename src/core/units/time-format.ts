@@ -42,11 +42,17 @@ export function formatHoursMinutes(durationMs: number): string {
   return `${Math.floor(totalMinutes / 60)}:${String(totalMinutes % 60).padStart(2, '0')}`;
 }
 
-/** "12 min ago". */
-export function formatAge(ageMs: number): string {
-  if (ageMs < JUST_NOW_MS) return t('units.age.now');
+/** "12 min", in the largest unit that still tells the age well. */
+export function formatShortAge(ageMs: number): string {
   if (ageMs < MINUTE_MS) return t('units.age.seconds', { count: Math.floor(ageMs / SECOND_MS) });
   if (ageMs < 2 * HOUR_MS) return t('units.age.minutes', { count: Math.floor(ageMs / MINUTE_MS) });
   if (ageMs < 2 * DAY_MS) return t('units.age.hours', { count: Math.floor(ageMs / HOUR_MS) });
   return t('units.age.days', { count: Math.floor(ageMs / DAY_MS) });
+}
+
+/** "12 min ago". */
+export function formatAge(ageMs: number): string {
+  return ageMs < JUST_NOW_MS
+    ? t('units.age.now')
+    : t('units.age.ago', { age: formatShortAge(ageMs) });
 }

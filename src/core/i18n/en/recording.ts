@@ -19,7 +19,7 @@ export const recording = {
     airborne: 'The flight ends here and is saved to your logbook.',
     armed: 'A takeoff will no longer be logged.',
     landed: 'Your flight is saved. Another takeoff will no longer continue it.',
-    keepRecording: 'Keep on',
+    keepRecording: 'Keep going',
   },
   phase: {
     armed: 'Armed · waiting for takeoff',

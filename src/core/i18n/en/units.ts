@@ -49,9 +49,10 @@ export const units = {
   },
   age: {
     now: 'just now',
-    seconds: '{count} s ago',
-    minutes: '{count} min ago',
-    hours: '{count} h ago',
-    days: '{count} days ago',
+    ago: '{age} ago',
+    seconds: '{count} s',
+    minutes: '{count} min',
+    hours: '{count} h',
+    days: '{count} days',
   },
 } as const;

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,9 @@ import { createThemedStyles } from '@/core/theme/theme';
 import { fixedColors, radii, sizes, spacing } from '@/core/theme/tokens';
 
 import { DawnIllustration } from './dawn-illustration';
+
+/** In a lower sky the tagline would run into the balloon. */
+const MIN_BRANDED_SKY_HEIGHT = 370;
 
 interface OnboardingLayoutProps {
   readonly title: string;
@@ -29,12 +32,16 @@ export function OnboardingLayout({
 }: OnboardingLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [skyHeight, setSkyHeight] = useState(0);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <StatusBar style="light" />
-      <View style={[styles.sky, { minHeight: insets.top + radii.sheet + spacing.md }]}>
+      <View
+        onLayout={(event) => setSkyHeight(event.nativeEvent.layout.height)}
+        style={[styles.sky, { minHeight: insets.top + radii.sheet + spacing.md }]}
+      >
         <DawnIllustration />
-        {tagline && (
+        {tagline && skyHeight >= insets.top + MIN_BRANDED_SKY_HEIGHT && (
           <Column gap="xs" style={[styles.brand, { top: insets.top + spacing.xxl }]}>
             <AppText variant="display" style={styles.brandText}>
               {t('common.appName')}

@@ -4,7 +4,12 @@ import { DataField } from '@/core/components/data-field';
 import { useNowMs } from '@/core/context/use-now-ms';
 import { t } from '@/core/i18n/translate';
 import { createPlainValue, type FormattedValue } from '@/core/units/formatter';
-import { formatAge, formatHoursMinutes, formatTime, SECOND_MS } from '@/core/units/time-format';
+import {
+  formatHoursMinutes,
+  formatShortAge,
+  formatTime,
+  SECOND_MS,
+} from '@/core/units/time-format';
 import type { FlightState } from '@/features/flight/domain/estimation/flight-state';
 import type { DataFieldId } from '@/features/settings/domain/settings';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
@@ -26,7 +31,10 @@ function SensorField({ id, staleFlag, read, formatValue, sourceNote }: SensorFie
       const isStale = flightState?.[staleFlag] ?? false;
       return {
         ...formatValue(flightState && !isStale ? read(flightState) : null),
-        age: flightState && isStale ? formatAge(computer.timeMs - flightState.fixAtMs) : undefined,
+        age:
+          flightState && isStale
+            ? formatShortAge(computer.timeMs - flightState.fixAtMs)
+            : undefined,
       };
     })
   );

@@ -10,13 +10,14 @@ import { useRecording } from '@/features/recording/presentation/recording-contex
 import { WarningBanner } from '@/features/warnings/presentation/components/warning-banner';
 import { QnhFallbackPill } from '@/features/weather/presentation/components/qnh-field';
 
-/** The warning banner and the standing conditions, directly under the instruments. */
+/** The warning banner, or else the standing conditions, directly under the instruments. */
 export function Alerts({ showsStatus }: { readonly showsStatus: boolean }) {
   const isOnline = useIsOnline();
+  const hasWarning = useRecording(({ warnings }) => warnings.length > 0);
   return (
     <>
       <ActiveWarning />
-      {showsStatus && (
+      {showsStatus && !hasWarning && (
         <Row wrap gap="xs" style={styles.pills}>
           <RecordingPills />
           <QnhFallbackPill />
