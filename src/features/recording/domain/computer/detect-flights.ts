@@ -62,15 +62,26 @@ export function collectFlights(events: readonly FlightEvent[]): DetectedFlight[]
   return flights;
 }
 
+/** Ground movement after the first flight is the retrieve. */
+function omitRetrieves(flights: readonly DetectedFlight[]): DetectedFlight[] {
+  const firstFlightIndex = flights.findIndex((flight) => !flight.isPossibleGroundMovement);
+  return flights.filter(
+    (flight, index) =>
+      !flight.isPossibleGroundMovement || firstFlightIndex < 0 || index < firstFlightIndex
+  );
+}
+
+export interface FlightDetector {
+  addFix(fix: LoggedFix): FlightComputerState;
+  /** Stops the recording at the last fix. */
+  finish(): DetectedFlight[];
+}
+
 /**
- * Runs a whole log through the flight computer, armed from its first fix and stopped at its last.
- * A log can span days, so the computer is armed again whenever it stops listening; ground movement
- * after the first flight is the retrieve, and is left out.
+ * Runs a log through the flight computer one fix at a time, so that the caller can yield between
+ * them. A log can span days, so the computer is armed again whenever it stops listening.
  */
-export function detectFlights(
-  fixes: readonly LoggedFix[],
-  { inputs = UNKNOWN_INPUTS, onFix }: DetectFlightsOptions = {}
-): DetectedFlight[] {
+export function createFlightDetector(inputs = UNKNOWN_INPUTS): FlightDetector {
   const events: FlightEvent[] = [];
   let state = createFlightComputerState();
   const applySample = (sample: FlightSample) => {
@@ -79,21 +90,36 @@ export function detectFlights(
     events.push(...step.events);
   };
 
+  return {
+    addFix(fix) {
+      const { timeMs, pressureAltitudeM = null } = fix;
+      if (state.phase === 'idle') applySample({ type: 'arm', timeMs });
+      if (pressureAltitudeM !== null) {
+        applySample({
+          type: 'pressure',
+          timeMs,
+          pressureHpa: computePressureHpa(pressureAltitudeM),
+        });
+      }
+      applySample({ type: 'fix', fix });
+      return state;
+    },
+    finish() {
+      applySample({ type: 'stop', timeMs: state.timeMs });
+      return omitRetrieves(collectFlights(events));
+    },
+  };
+}
+
+/** Returns the flights of a whole log. */
+export function detectFlights(
+  fixes: readonly LoggedFix[],
+  { inputs, onFix }: DetectFlightsOptions = {}
+): DetectedFlight[] {
+  const detector = createFlightDetector(inputs);
   fixes.forEach((fix, fixIndex) => {
-    const { timeMs, pressureAltitudeM = null } = fix;
-    if (state.phase === 'idle') applySample({ type: 'arm', timeMs });
-    if (pressureAltitudeM !== null) {
-      applySample({ type: 'pressure', timeMs, pressureHpa: computePressureHpa(pressureAltitudeM) });
-    }
-    applySample({ type: 'fix', fix });
+    const state = detector.addFix(fix);
     onFix?.(state, fixIndex);
   });
-  applySample({ type: 'stop', timeMs: state.timeMs });
-
-  const flights = collectFlights(events);
-  const firstFlightIndex = flights.findIndex((flight) => !flight.isPossibleGroundMovement);
-  return flights.filter(
-    (flight, index) =>
-      !flight.isPossibleGroundMovement || firstFlightIndex < 0 || index < firstFlightIndex
-  );
+  return detector.finish();
 }
