@@ -1,0 +1,111 @@
+import { type LocalOffset, projectToLocal, type Velocity } from '@/core/geo/local-projection';
+import type { TimeInterval } from '@/features/hazards/domain/geometry/outline';
+import {
+  clipToRange,
+  computeOffsetBearingDeg,
+  type OwnMotion,
+} from '@/features/hazards/domain/warnings/own-motion';
+import { CONFLICT_LOOKAHEAD_S, type TrafficWarning } from '@/features/warnings/domain/warning';
+
+import {
+  computeOwnPressureAltitudeM,
+  listAirborneTargets,
+  type TrafficPicture,
+  type TrafficTarget,
+} from './traffic-target';
+
+const WARNING_CYLINDER = { radiusM: 2000, halfHeightM: 300 };
+const CONFLICT_CYLINDER = { radiusM: 500, halfHeightM: 150 };
+/** A conflict must at least halve the distance, so that a balloon drifting alongside is none. */
+const MAX_CONFLICT_DISTANCE_RATIO = 0.5;
+const LOOKAHEAD: TimeInterval = { startS: 0, endS: CONFLICT_LOOKAHEAD_S };
+
+/** A target's present state, relative to the balloon. */
+interface RelativeMotion extends LocalOffset, Velocity {
+  /** Null when either altitude is unknown. */
+  readonly height: { readonly valueM: number; readonly rateMps: number } | null;
+}
+
+interface Approach {
+  readonly timeS: number;
+  readonly distanceM: number;
+}
+
+/** Returns the closest approach inside the cylinder within the lookahead; null for none. */
+function findApproach(
+  relative: RelativeMotion,
+  { radiusM, halfHeightM }: typeof WARNING_CYLINDER
+): Approach | null {
+  const { eastM, northM, eastMps, northMps, height } = relative;
+  const interval = height ? clipToRange(LOOKAHEAD, height, -halfHeightM, halfHeightM) : LOOKAHEAD;
+  if (!interval) return null;
+  const squaredSpeed = eastMps * eastMps + northMps * northMps;
+  const closestS = squaredSpeed === 0 ? 0 : -(eastM * eastMps + northM * northMps) / squaredSpeed;
+  const timeS = Math.min(interval.endS, Math.max(interval.startS, closestS));
+  const distanceM = Math.hypot(eastM + eastMps * timeS, northM + northMps * timeS);
+  return distanceM <= radiusM ? { timeS, distanceM } : null;
+}
+
+function assessTarget(
+  own: OwnMotion,
+  ownAltitudeM: number | null,
+  target: TrafficTarget,
+  timeMs: number
+): TrafficWarning | null {
+  const { velocity, verticalSpeedMps, pressureAltitudeM } = target;
+  const ageS = Math.max(0, timeMs - target.seenAtMs) / 1000;
+  const height =
+    ownAltitudeM === null || pressureAltitudeM === null
+      ? null
+      : {
+          valueM: pressureAltitudeM + verticalSpeedMps * ageS - ownAltitudeM,
+          rateMps: verticalSpeedMps - own.verticalSpeedMps,
+        };
+  // Most traffic is far above; this spares it the projection.
+  if (
+    height &&
+    Math.abs(height.valueM) - Math.abs(height.rateMps) * CONFLICT_LOOKAHEAD_S >
+      WARNING_CYLINDER.halfHeightM
+  )
+    return null;
+
+  const reported = projectToLocal(own.position, target.position);
+  const relative = {
+    eastM: reported.eastM + velocity.eastMps * ageS,
+    northM: reported.northM + velocity.northMps * ageS,
+    eastMps: velocity.eastMps - own.velocity.eastMps,
+    northMps: velocity.northMps - own.velocity.northMps,
+    height,
+  };
+  const approach = findApproach(relative, WARNING_CYLINDER);
+  if (!approach) return null;
+
+  const distanceM = Math.hypot(relative.eastM, relative.northM);
+  const conflict = findApproach(relative, CONFLICT_CYLINDER);
+  const isConflict =
+    conflict !== null && conflict.distanceM <= distanceM * MAX_CONFLICT_DISTANCE_RATIO;
+  return {
+    kind: 'traffic',
+    id: `traffic:${target.icao24}`,
+    severity: isConflict ? 'serious' : 'warning',
+    category: target.category,
+    name: target.callsign,
+    distanceM,
+    bearingDeg: computeOffsetBearingDeg(relative),
+    heightDifferenceM: height && height.valueM,
+    timeToConflictS: isConflict ? conflict.timeS : null,
+    isHeightEstimated: false,
+  };
+}
+
+/** Warns of each target that is in the warning cylinder, or will be within 60 s. */
+export function evaluateTraffic(
+  own: OwnMotion,
+  picture: TrafficPicture,
+  timeMs: number
+): TrafficWarning[] {
+  const ownAltitudeM = computeOwnPressureAltitudeM(own);
+  return listAirborneTargets(picture, timeMs)
+    .map((target) => assessTarget(own, ownAltitudeM, target, timeMs))
+    .filter((warning) => warning !== null);
+}
