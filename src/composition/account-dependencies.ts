@@ -1,5 +1,6 @@
 import type { AccountContext, AccountResources } from './account-context';
 import { createFlightFeature } from './features/flight';
+import { createHazardsFeature } from './features/hazards';
 import { createLogbookFeature } from './features/logbook';
 import { createOfflineFeature } from './features/offline';
 import { createQnhFeature } from './features/qnh';
@@ -7,6 +8,7 @@ import { createRecordingFeature } from './features/recording';
 import { createSettingsFeature } from './features/settings';
 import { createSyncFeature } from './features/sync';
 import { createTerrainFeature } from './features/terrain';
+import { createTrafficFeature } from './features/traffic';
 import { createWarningsFeature } from './features/warnings';
 import { createWeatherFeature } from './features/weather';
 
@@ -20,10 +22,16 @@ export function createAccountDependencies(resources: AccountResources) {
   const flight = createFlightFeature(context);
   const qnh = createQnhFeature(context);
   const weather = createWeatherFeature(context, { qnh });
+  const hazards = createHazardsFeature(context);
+  const traffic = createTrafficFeature(context, { settings });
   const offline = createOfflineFeature(context);
   const recording = createRecordingFeature(context, { terrain, flight, qnh }, [
     weather.inputProvider,
+    hazards.inputProvider,
+    traffic.inputProvider,
   ]);
+  hazards.followRecorder(recording.recorder);
+  traffic.followRecorder(recording.recorder);
   const logbook = createLogbookFeature(context, { flight });
   const warnings = createWarningsFeature(context, { settings, recording });
 
@@ -35,6 +43,8 @@ export function createAccountDependencies(resources: AccountResources) {
     flight,
     qnh,
     weather,
+    hazards,
+    traffic,
     offline,
     recording,
     warnings,

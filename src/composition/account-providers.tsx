@@ -1,11 +1,13 @@
 import { cloneElement, type ReactNode } from 'react';
 
+import { HazardsContext } from '@/features/hazards/presentation/hazards-context';
 import { LogbookContext } from '@/features/logbook/presentation/logbook-context';
 import { OfflineContext } from '@/features/offline/presentation/offline-context';
 import { RecordingContext } from '@/features/recording/presentation/recording-context';
 import { SettingsContext } from '@/features/settings/presentation/settings-context';
 import { SyncContext } from '@/features/sync/presentation/sync-context';
 import { TerrainContext } from '@/features/terrain/presentation/terrain-context';
+import { TrafficContext } from '@/features/traffic/presentation/traffic-context';
 import { WarningsContext } from '@/features/warnings/presentation/warnings-context';
 import { QnhContext } from '@/features/weather/presentation/qnh-context';
 import { WeatherContext } from '@/features/weather/presentation/weather-context';
@@ -26,6 +28,8 @@ export function AccountProviders({ account, children }: AccountProvidersProps) {
     <LogbookContext key="logbook" value={account.logbook} />,
     <QnhContext key="qnh" value={account.qnh} />,
     <WeatherContext key="weather" value={account.weather} />,
+    <HazardsContext key="hazards" value={account.hazards} />,
+    <TrafficContext key="traffic" value={account.traffic} />,
     <OfflineContext key="offline" value={account.offline} />,
     <RecordingContext key="recording" value={account.recording} />,
     <WarningsContext key="warnings" value={account.warnings} />,

@@ -31,7 +31,7 @@ export function createHazardsFeature(context: AccountContext) {
     platform.createId
   );
 
-  const provideInputs: InputProvider = () => {
+  const inputProvider: InputProvider = () => {
     const { airspaces, obstacles } = store.getState();
     return {
       hazards: { airspaces, obstacles, sensitiveAreas: sensitiveAreaStore.getState().index },
@@ -50,7 +50,7 @@ export function createHazardsFeature(context: AccountContext) {
     repository: createHazardRepository(storage, clock),
     store,
     sensitiveAreaStore,
-    provideInputs,
+    inputProvider,
     followRecorder,
   };
 }

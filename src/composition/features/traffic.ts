@@ -21,7 +21,7 @@ export function createTrafficFeature(
   const { pollIfDue, resetInterval } = store.getState();
   addCleanup(platform.network.subscribe(resetInterval));
 
-  const provideInputs: InputProvider = () => {
+  const inputProvider: InputProvider = () => {
     const { state, ownIcaoAddress } = store.getState();
     return { traffic: { targets: state.report?.targets ?? [], ownIcaoAddress } };
   };
@@ -36,5 +36,5 @@ export function createTrafficFeature(
   }
 
   const followRecorder = (recorder: Recorder) => addCleanup(recorder.subscribe(pollTraffic));
-  return { store, provideInputs, followRecorder };
+  return { store, inputProvider, followRecorder };
 }

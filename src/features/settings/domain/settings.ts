@@ -32,6 +32,11 @@ export const settingsSchema = z.object({
     .object({ flightCount: z.number(), durationMs: z.number(), landingCount: z.number() })
     .nullable(),
   baseLayer: z.enum(['street', 'topographic', 'chart']),
+  /** Hiding a layer from the map does not silence its warnings. */
+  showAirspaces: z.boolean(),
+  showObstacles: z.boolean(),
+  showSensitiveAreas: z.boolean(),
+  showTraffic: z.boolean(),
 });
 export type Settings = Readonly<z.infer<typeof settingsSchema>>;
 
@@ -57,5 +62,9 @@ export function createDefaultSettings(regionCode: string | null): Settings {
     recencyRule: regionCode === 'US' ? 'faa' : 'easa',
     openingBalance: null,
     baseLayer: 'street',
+    showAirspaces: true,
+    showObstacles: true,
+    showSensitiveAreas: true,
+    showTraffic: true,
   };
 }

@@ -1,4 +1,6 @@
-/** `serious` is reserved for an obstacle or traffic conflict predicted within 60 s. */
+export const CONFLICT_LOOKAHEAD_S = 60;
+
+/** `serious` is reserved for an obstacle or traffic conflict within `CONFLICT_LOOKAHEAD_S`. */
 export const WARNING_SEVERITIES = ['caution', 'warning', 'serious'] as const;
 export type WarningSeverity = (typeof WARNING_SEVERITIES)[number];
 
@@ -13,9 +15,9 @@ interface WarningBase {
 
 interface HazardWarningBase extends WarningBase {
   readonly name: string | null;
-  /** The horizontal distance to the nearest point of the hazard; 0 inside an area. */
+  /** The horizontal distance to the hazard, or to the predicted entry into an area; 0 over it. */
   readonly distanceM: number;
-  /** The true bearing to that point; null inside an area. */
+  /** The true bearing to that point; null over an area. */
   readonly bearingDeg: number | null;
   /** The hazard's altitude (top, or nearest limit) less the own one; null when unknown. */
   readonly heightDifferenceM: number | null;

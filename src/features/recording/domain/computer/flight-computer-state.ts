@@ -10,6 +10,7 @@ import { EMPTY_MEASURED_WIND } from '@/features/prediction/domain/measured-wind'
 import { NO_LANDING_PREDICTION } from '@/features/prediction/domain/predict-landing';
 import { alertRecordSchema, EMPTY_WARNING_LIST } from '@/features/warnings/domain/warning-list';
 
+import { NO_HAZARD_EVALUATION } from './evaluate-hazards';
 import type { FlightComputerState } from './flight-computer-types';
 
 /** What survives a restart. The filters and the measured wind rebuild from the next fixes. */
@@ -41,6 +42,7 @@ export function createFlightComputerState(): FlightComputerState {
     warnings: EMPTY_WARNING_LIST,
     measuredWind: EMPTY_MEASURED_WIND,
     landing: NO_LANDING_PREDICTION,
+    hazards: NO_HAZARD_EVALUATION,
     estimator: INITIAL_ESTIMATOR,
     detector,
   };

@@ -6,12 +6,16 @@ import type {
 import type { Detector } from '@/features/flight/domain/detection/detector';
 import type { Estimator } from '@/features/flight/domain/estimation/estimator';
 import type { FlightState, TerrainLookup } from '@/features/flight/domain/estimation/flight-state';
+import type { HazardIndex } from '@/features/hazards/domain/hazard-index';
 import type { MeasuredWind } from '@/features/prediction/domain/measured-wind';
 import type { LandingPrediction } from '@/features/prediction/domain/predict-landing';
+import type { TrafficPicture } from '@/features/traffic/domain/traffic-target';
 import type { Warning } from '@/features/warnings/domain/warning';
 import type { RaisedWarning, WarningList } from '@/features/warnings/domain/warning-list';
 import type { Qnh } from '@/features/weather/domain/qnh/qnh';
 import type { WindProfile } from '@/features/weather/domain/wind/wind';
+
+import type { HazardEvaluation } from './evaluate-hazards';
 
 /** A sensor reading, the passing of time, or a command of the pilot. Times are Unix milliseconds. */
 export type FlightSample =
@@ -27,6 +31,8 @@ export interface FlightComputerInputs {
   readonly qnh: Qnh;
   readonly getTerrainElevationM: TerrainLookup;
   readonly forecastWind: WindProfile | null;
+  readonly hazards?: HazardIndex;
+  readonly traffic?: TrafficPicture;
   /** Conditions found outside the computer, such as a storage failure, for as long as they hold. */
   readonly externalWarnings?: readonly Warning[];
 }
@@ -48,6 +54,7 @@ export interface FlightComputerState {
   readonly landing: LandingPrediction;
 
   /** The working state of the stages; not for display. */
+  readonly hazards: HazardEvaluation;
   readonly estimator: Estimator;
   readonly detector: Detector;
 }

@@ -16,6 +16,7 @@ import {
 import type { FlightState } from '@/features/flight/domain/estimation/flight-state';
 import { acknowledgeWarning, updateWarningList } from '@/features/warnings/domain/warning-list';
 
+import { evaluateHazards } from './evaluate-hazards';
 import { evaluateSystemWarnings } from './evaluate-system-warnings';
 import { summarizeDetection } from './flight-computer-state';
 import type {
@@ -91,8 +92,15 @@ export function processSample(
   const summary = summarizeDetection(detector.detection);
   const isAirborne = summary.phase === 'airborne';
   const prediction = runPrediction(state, { timeMs, flightState, isAirborne, events }, inputs);
+  const isFix = sample.type === 'fix';
+  const hazards = evaluateHazards(
+    state.hazards,
+    { timeMs, flightState, isAirborne, isFix },
+    inputs
+  );
 
   const conditions = [
+    ...hazards.warnings,
     ...evaluateSystemWarnings(detector.detection, inputs.qnh, timeMs),
     ...(inputs.externalWarnings ?? []),
   ];
@@ -105,7 +113,16 @@ export function processSample(
   );
 
   return {
-    state: { timeMs, flightState, ...summary, ...prediction, warnings, estimator, detector },
+    state: {
+      timeMs,
+      flightState,
+      ...summary,
+      ...prediction,
+      warnings,
+      hazards,
+      estimator,
+      detector,
+    },
     events: [...events, ...raised.map((item) => ({ type: 'warningRaised' as const, ...item }))],
   };
 }
