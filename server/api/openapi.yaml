@@ -755,7 +755,6 @@ components:
         Obstacles are always `full`, and traffic is always `partial`, because many aircraft send no
         ADS-B.
       enum: [full, partial, none]
-      x-enum-varnames: [CoverageFull, CoveragePartial, CoverageNone]
     Coordinates:
       type: array
       description: |
@@ -766,7 +765,6 @@ components:
     AirspaceClass:
       type: string
       enum: [A, B, C, D, E, F, G, unclassified]
-      x-enum-varnames: [ClassA, ClassB, ClassC, ClassD, ClassE, ClassF, ClassG, ClassUnclassified]
     AirspaceType:
       type: string
       description: |
@@ -790,21 +788,21 @@ components:
         - fis
         - other
       x-enum-varnames:
-        - AirspaceCTR
-        - AirspaceTMA
-        - AirspaceCTA
-        - AirspaceATZ
-        - AirspaceTMZ
-        - AirspaceRMZ
-        - AirspaceRestricted
-        - AirspaceDanger
-        - AirspaceProhibited
-        - AirspaceReserved
-        - AirspaceProtected
-        - AirspaceSporting
-        - AirspaceFIR
-        - AirspaceFIS
-        - AirspaceOther
+        - CTR
+        - TMA
+        - CTA
+        - ATZ
+        - TMZ
+        - RMZ
+        - Restricted
+        - Danger
+        - Prohibited
+        - Reserved
+        - Protected
+        - Sporting
+        - FIR
+        - FIS
+        - Other
     AirspaceLimit:
       type: object
       description: |
@@ -813,11 +811,11 @@ components:
       required: [value, unit, reference]
       properties:
         value: { type: number, format: double }
-        unit: { type: string, enum: [m, ft, fl], x-enum-varnames: [UnitMetres, UnitFeet, UnitFlightLevel] }
+        unit: { type: string, enum: [m, ft, fl], x-enum-varnames: [Metres, Feet, FlightLevel] }
         reference:
           type: string
           enum: [ground, msl, standard]
-          x-enum-varnames: [ReferenceGround, ReferenceMSL, ReferenceStandard]
+          x-enum-varnames: [Ground, MSL, Standard]
     AirspaceFrequency:
       type: object
       required: [mhz, name]
@@ -863,7 +861,6 @@ components:
       type: string
       description: '`cable` is an aerial ropeway. `mast` includes towers, chimneys and pylons.'
       enum: [power_line, cable, wind_turbine, mast]
-      x-enum-varnames: [ObstaclePowerLine, ObstacleCable, ObstacleWindTurbine, ObstacleMast]
     Obstacle:
       type: object
       required: [id, type, heightM, isHeightEstimated, coordinates]
@@ -889,7 +886,6 @@ components:
     TrafficCategory:
       type: string
       enum: [jet, prop, heli, glider, balloon, unknown]
-      x-enum-varnames: [TrafficJet, TrafficProp, TrafficHeli, TrafficGlider, TrafficBalloon, TrafficUnknown]
     TrafficTarget:
       type: object
       description: An optional property is absent when the aircraft does not send it.
