@@ -31,7 +31,7 @@ export default async function startServices(): Promise<() => Promise<void>> {
   const server = await startDevServer({
     host: LOOPBACK_HOST,
     port: await findFreePort(),
-    environment: storage.environment,
+    environment: { ...storage.environment, TEAM_ROOMS: 'redis' },
     stdio: ['ignore', logDescriptor, logDescriptor],
   }).catch(async (error: Error) => {
     console.error(fs.readFileSync(SERVER_LOG_PATH, 'utf8'));

@@ -26,6 +26,7 @@ func buildEnvironment(providerURL string) map[string]string {
 		"AUTH_CODES_PER_ADDRESS":        unlimitedRate,
 		"AUTH_CODES_PER_CLIENT":         unlimitedRate,
 		"AUTH_VERIFICATIONS_PER_CLIENT": unlimitedRate,
+		"TEAM_JOINS_PER_CLIENT":         unlimitedRate,
 		"METRICS_TOKEN":                 "development",
 	}
 	maps.Copy(environment, providers.GetEnvironment(providerURL))

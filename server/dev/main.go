@@ -52,8 +52,13 @@ func run() error {
 		return err
 	}
 
+	teamRooms, err := selectTeamRooms(environment["TEAM_ROOMS"])
+	if err != nil {
+		return err
+	}
+
 	mailbox := &mailbox{}
-	instance, err := app.New(ctx, config, app.Dependencies{Logger: logger, MailSender: mailbox, Now: time.Now})
+	instance, err := app.New(ctx, config, app.Dependencies{Logger: logger, MailSender: mailbox, Now: time.Now, TeamRooms: teamRooms})
 	if err != nil {
 		return err
 	}
@@ -85,5 +90,6 @@ func newHandler(instance *app.App, mailbox *mailbox) http.Handler {
 	mux.Handle("POST /auth/code", mailbox.clearOnRequest(instance.Handler()))
 	mux.HandleFunc("GET /dev/mailbox", mailbox.serveCode)
 	mux.Handle("POST /dev/accounts", newAccountHandler(instance))
+	mux.Handle("POST /dev/teams/{code}/crew", newCrewHandler(instance))
 	return mux
 }

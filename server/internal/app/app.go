@@ -23,6 +23,7 @@ import (
 	"crownline/server/internal/jobs"
 	"crownline/server/internal/mail"
 	"crownline/server/internal/ratelimit"
+	"crownline/server/internal/team/rooms"
 	"crownline/server/internal/upstream"
 )
 
@@ -31,6 +32,8 @@ type Dependencies struct {
 	Logger     *slog.Logger
 	MailSender mail.Sender
 	Now        func() time.Time
+	// TeamRooms, when set, replaces the rooms in Redis.
+	TeamRooms rooms.Rooms
 }
 
 // App is one wired server instance.

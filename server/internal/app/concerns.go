@@ -10,4 +10,5 @@ var concerns = []func(*App) error{
 	wireFiles,
 	wireRecords,
 	wireTiles,
+	wireTeam,
 }

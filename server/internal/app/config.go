@@ -10,6 +10,7 @@ import (
 	"crownline/server/internal/health"
 	"crownline/server/internal/httpserver"
 	"crownline/server/internal/legal"
+	"crownline/server/internal/team"
 	"crownline/server/internal/tiles"
 	"crownline/server/internal/upstream"
 )
@@ -25,6 +26,7 @@ type Config struct {
 	Health   health.Config
 	HTTP     httpserver.Config
 	Legal    legal.Config
+	Team     team.Config
 	Tiles    tiles.Config
 	Upstream upstream.Config
 }

@@ -79,7 +79,7 @@ func (h *Handler) VerifyCode(ctx context.Context, request VerifyCodeRequestObjec
 
 // SignOut implements POST /auth/sign-out.
 func (h *Handler) SignOut(ctx context.Context, _ SignOutRequestObject) (SignOutResponseObject, error) {
-	if err := h.Sessions.end(ctx, httpserver.GetCaller(ctx).SessionID); err != nil {
+	if err := h.Sessions.end(ctx, httpserver.GetCaller(ctx)); err != nil {
 		return nil, err
 	}
 	return SignOut204Response{}, nil

@@ -40,11 +40,26 @@ type session struct {
 	ExpiresAt time.Time
 }
 
+// SignOutHook lets another package take part in ending a session.
+type SignOutHook struct {
+	// Before runs in the transaction that deletes the session.
+	Before func(tx *gorm.DB, accountID string) error
+	// After runs once the deletion is committed.
+	After func(caller httpserver.Caller)
+}
+
 // Sessions issues and checks tokens. A token is valid only while its session's row exists.
 type Sessions struct {
 	DB     *gorm.DB
 	Secret Secret
 	Now    func() time.Time
+
+	signOutHooks []SignOutHook
+}
+
+// AddSignOutHook registers hook. Call it before the server starts.
+func (s *Sessions) AddSignOutHook(hook SignOutHook) {
+	s.signOutHooks = append(s.signOutHooks, hook)
 }
 
 // Create starts a session for the account and returns its token.
@@ -88,8 +103,22 @@ func (s *Sessions) DeleteExpired(ctx context.Context) error {
 	return s.DB.WithContext(ctx).Where("expires_at <= ?", s.Now()).Delete(&session{}).Error
 }
 
-func (s *Sessions) end(ctx context.Context, sessionID string) error {
-	return s.DB.WithContext(ctx).Where("id = ?", sessionID).Delete(&session{}).Error
+func (s *Sessions) end(ctx context.Context, caller httpserver.Caller) error {
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		for _, hook := range s.signOutHooks {
+			if err := hook.Before(tx, caller.AccountID); err != nil {
+				return err
+			}
+		}
+		return tx.Where("id = ?", caller.SessionID).Delete(&session{}).Error
+	})
+	if err != nil {
+		return fmt.Errorf("end session: %w", err)
+	}
+	for _, hook := range s.signOutHooks {
+		hook.After(caller)
+	}
+	return nil
 }
 
 func (s *Sessions) renew(ctx context.Context, sessionID string) (string, error) {

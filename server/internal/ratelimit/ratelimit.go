@@ -50,8 +50,7 @@ func New(client *redis.Client, keyPrefix string) *Limiter {
 // rate_limited *apierror.Error, and without Redis an unavailable one. Redis sees only a hash of
 // subject.
 func (l *Limiter) Take(ctx context.Context, name, subject string, limit Limit) error {
-	key := fmt.Sprintf("%s%s:%x", l.keyPrefix, name, sha256.Sum256([]byte(subject)))
-	result, err := l.limiter.Allow(ctx, key, redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period})
+	result, err := l.limiter.Allow(ctx, l.formatKey(name, subject), redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period})
 	if err != nil {
 		return apierror.Wrap(err, api.ErrorCodeUnavailable, "rate limit %s cannot be checked", name)
 	}
@@ -61,4 +60,13 @@ func (l *Limiter) Take(ctx context.Context, name, subject string, limit Limit) e
 		return limitErr
 	}
 	return nil
+}
+
+// Reset deletes subject's count for the limit called name.
+func (l *Limiter) Reset(ctx context.Context, name, subject string) error {
+	return l.limiter.Reset(ctx, l.formatKey(name, subject))
+}
+
+func (l *Limiter) formatKey(name, subject string) string {
+	return fmt.Sprintf("%s%s:%x", l.keyPrefix, name, sha256.Sum256([]byte(subject)))
 }
