@@ -1,4 +1,5 @@
 import type { AccountContext, AccountResources } from './account-context';
+import { createBalloonsFeature } from './features/balloons';
 import { createFlightFeature } from './features/flight';
 import { createHazardsFeature } from './features/hazards';
 import { createLogbookFeature } from './features/logbook';
@@ -22,6 +23,7 @@ export function createAccountDependencies(resources: AccountResources) {
   const flight = createFlightFeature(context);
   const qnh = createQnhFeature(context);
   const weather = createWeatherFeature(context, { qnh });
+  const balloons = createBalloonsFeature(context);
   const hazards = createHazardsFeature(context);
   const traffic = createTrafficFeature(context, { settings });
   const offline = createOfflineFeature(context);
@@ -43,6 +45,7 @@ export function createAccountDependencies(resources: AccountResources) {
     flight,
     qnh,
     weather,
+    balloons,
     hazards,
     traffic,
     offline,

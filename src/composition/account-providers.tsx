@@ -1,5 +1,6 @@
 import { cloneElement, type ReactNode } from 'react';
 
+import { BalloonsContext } from '@/features/balloons/presentation/balloons-context';
 import { HazardsContext } from '@/features/hazards/presentation/hazards-context';
 import { LogbookContext } from '@/features/logbook/presentation/logbook-context';
 import { OfflineContext } from '@/features/offline/presentation/offline-context';
@@ -28,6 +29,7 @@ export function AccountProviders({ account, children }: AccountProvidersProps) {
     <LogbookContext key="logbook" value={account.logbook} />,
     <QnhContext key="qnh" value={account.qnh} />,
     <WeatherContext key="weather" value={account.weather} />,
+    <BalloonsContext key="balloons" value={account.balloons} />,
     <HazardsContext key="hazards" value={account.hazards} />,
     <TrafficContext key="traffic" value={account.traffic} />,
     <OfflineContext key="offline" value={account.offline} />,

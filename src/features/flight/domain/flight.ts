@@ -71,6 +71,8 @@ export const flightSchema = z.object({
   ...trackFieldsSchema.shape,
   ...logbookFieldsSchema.shape,
   balloonId: z.string().nullable(),
+  /** The estimate at landing, inflation included; absent when no gas was tracked. */
+  gasUsedKg: z.number().optional(),
   notes: z.string(),
 });
 
