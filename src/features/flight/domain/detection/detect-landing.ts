@@ -10,6 +10,8 @@ type Airborne = DetectionIn<'airborne'>;
 const LANDING_SPEED_MPS = 0.5;
 const LANDING_VERTICAL_SPEED_MPS = 0.2;
 const LANDING_DURATION_MS = 60_000;
+/** A stop this long near the terrain becomes the landing if a vehicle then drives away from it. */
+const TOUCHDOWN_DURATION_MS = 20_000;
 /** Terrain data can be wrong, so a balloon that seems aloft lands after this time without motion. */
 const ALOFT_LANDING_DURATION_MS = 600_000;
 
@@ -106,6 +108,14 @@ function land(flight: Airborne, landingAtMs: number, context: EvidenceContext): 
   };
 }
 
+function markRest(flight: Airborne, sample: MotionSample): Airborne {
+  if (flight.rest && !flight.rest.hasBeenLeft) return flight;
+  const { lat, lon, gpsAltitudeM, pressureAltitudeM } = sample;
+  const sinceMs = findLandingTimeMs(flight);
+  const rest = { sinceMs, lat, lon, gpsAltitudeM, pressureAltitudeM, hasBeenLeft: false };
+  return { ...flight, rest };
+}
+
 export function detectLanding(previous: Airborne, context: EvidenceContext): DetectionStep {
   const { history, sample } = context;
   const flight = updateFlight(previous, context);
@@ -113,21 +123,13 @@ export function detectLanding(previous: Airborne, context: EvidenceContext): Det
   if (flight.rest && isDrivingAway) return land(flight, flight.rest.sinceMs, context);
 
   const motionlessMs = sample.timeMs - Math.max(flight.movedUntilMs, history.continuousSinceMs);
-  if (motionlessMs < LANDING_DURATION_MS) return { detection: flight, events: [] };
-
-  const landingAtMs = findLandingTimeMs(flight);
-  if (motionlessMs >= ALOFT_LANDING_DURATION_MS || !isAloft(flight, sample)) {
-    return land(flight, landingAtMs, context);
+  if (motionlessMs < LANDING_DURATION_MS) {
+    const isNearGround = flight.hasClimbed && (sample.lowestAglM ?? Infinity) <= ALOFT_HEIGHT_M;
+    const isTouchdown = isNearGround && motionlessMs >= TOUCHDOWN_DURATION_MS;
+    return { detection: isTouchdown ? markRest(flight, sample) : flight, events: [] };
   }
-  if (flight.rest && !flight.rest.hasBeenLeft) return { detection: flight, events: [] };
-  const { lat, lon, gpsAltitudeM, pressureAltitudeM } = sample;
-  const rest = {
-    sinceMs: landingAtMs,
-    lat,
-    lon,
-    gpsAltitudeM,
-    pressureAltitudeM,
-    hasBeenLeft: false,
-  };
-  return { detection: { ...flight, rest }, events: [] };
+  if (motionlessMs >= ALOFT_LANDING_DURATION_MS || !isAloft(flight, sample)) {
+    return land(flight, findLandingTimeMs(flight), context);
+  }
+  return { detection: markRest(flight, sample), events: [] };
 }

@@ -7,7 +7,7 @@ const altitudesSchema = z.object({
   pressureAltitudeM: z.number().nullable(),
 });
 
-/** Where a balloon that seems to be aloft has stood still. It may prove to be the landing. */
+/** Where the balloon stood still, briefly or seemingly aloft. It may prove to be the landing. */
 const restSchema = altitudesSchema.extend({
   sinceMs: z.number(),
   lat: z.number(),

@@ -143,3 +143,23 @@ it('logs 23:30 to 00:45 UTC as one flight of 75 minutes', () => {
   );
   expect(durationsMin).toEqual([75]);
 });
+
+describe('a stop of 30 s near the ground', () => {
+  const touchDown = () => new FlightScript().arm().wait(60).climb().descend();
+
+  it('is the landing when a vehicle drives away from it', () => {
+    const script = touchDown();
+    const touchdownAtMs = script.timeMs;
+
+    script.wait(30).driveUphill().wait(90);
+
+    expect(script.flights).toHaveLength(1);
+    expect(Math.abs(script.flights[0]!.landingAtMs - touchdownAtMs)).toBeLessThanOrEqual(20_000);
+  });
+
+  it('is no landing when the balloon climbs away from it', () => {
+    const script = touchDown().wait(30).climb();
+
+    expect(script.events.filter(({ type }) => type === 'landed')).toEqual([]);
+  });
+});
