@@ -35,7 +35,8 @@ func run() error {
 	defer stop()
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
 
-	providerServer := httptest.NewServer(providers.NewHandler())
+	providerHandler := providers.NewHandler()
+	providerServer := httptest.NewServer(providerHandler)
 	defer providerServer.Close()
 	environment := buildEnvironment(providerServer.URL)
 	config, err := app.LoadConfig(environment)
@@ -63,11 +64,14 @@ func run() error {
 		return err
 	}
 	address := net.JoinHostPort(environment["HOST"], environment["PORT"])
-	return errors.Join(serve(ctx, address, instance, mailbox), instance.Close())
+	return errors.Join(serve(ctx, address, instance, providerHandler, mailbox), instance.Close())
 }
 
-func serve(ctx context.Context, address string, instance *app.App, mailbox *mailbox) error {
+func serve(ctx context.Context, address string, instance *app.App, providerHandler http.Handler, mailbox *mailbox) error {
 	if err := createTestLogins(ctx, instance); err != nil {
+		return err
+	}
+	if err := importAirspaces(ctx, instance); err != nil {
 		return err
 	}
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
@@ -78,17 +82,19 @@ func serve(ctx context.Context, address string, instance *app.App, mailbox *mail
 	fmt.Printf("Test logins: %s (pro), %s. Sign-in codes are printed here.\n", pilotEmail, crewEmail)
 
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return httpserver.Serve(ctx, listener, newHandler(instance, mailbox)) })
+	group.Go(func() error { return httpserver.Serve(ctx, listener, newHandler(instance, providerHandler, mailbox)) })
 	group.Go(func() error { return instance.Jobs.Run(ctx) })
 	return group.Wait()
 }
 
 // newHandler adds the /dev routes to the API.
-func newHandler(instance *app.App, mailbox *mailbox) http.Handler {
+func newHandler(instance *app.App, providerHandler http.Handler, mailbox *mailbox) http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", instance.Handler())
 	mux.Handle("POST /auth/code", mailbox.clearOnRequest(instance.Handler()))
 	mux.HandleFunc("GET /dev/mailbox", mailbox.serveCode)
+	mux.Handle("POST /dev/traffic", providerHandler)
+	mux.Handle("DELETE /dev/traffic/{icao24}", providerHandler)
 	mux.Handle("POST /dev/accounts", newAccountHandler(instance))
 	mux.Handle("POST /dev/teams/{code}/crew", newCrewHandler(instance))
 	return mux

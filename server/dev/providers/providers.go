@@ -17,6 +17,9 @@ type provider struct {
 
 var all = []provider{
 	{registerTiles, getTileEnvironment},
+	{registerOpenAIP, getOpenAIPEnvironment},
+	{registerOverpass, getOverpassEnvironment},
+	{registerADSB, getADSBEnvironment},
 }
 
 // NewHandler returns the routes of all simulated providers.

@@ -10,5 +10,8 @@ var concerns = []func(*App) error{
 	wireFiles,
 	wireRecords,
 	wireTiles,
+	wireAirspace,
+	wireObstacle,
+	wireTraffic,
 	wireTeam,
 }

@@ -5,13 +5,16 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"crownline/server/internal/airspace"
 	"crownline/server/internal/auth"
 	"crownline/server/internal/database"
 	"crownline/server/internal/health"
 	"crownline/server/internal/httpserver"
 	"crownline/server/internal/legal"
+	"crownline/server/internal/obstacle"
 	"crownline/server/internal/team"
 	"crownline/server/internal/tiles"
+	"crownline/server/internal/traffic"
 	"crownline/server/internal/upstream"
 )
 
@@ -21,13 +24,16 @@ type Config struct {
 	// RedisPrefix separates the keys, channels and queues of deployments that share a Redis.
 	RedisPrefix string `env:"REDIS_PREFIX" envDefault:"crownline:"`
 
+	Airspace airspace.Config
 	Auth     auth.Config
 	Database database.Config
 	Health   health.Config
 	HTTP     httpserver.Config
 	Legal    legal.Config
+	Obstacle obstacle.Config
 	Team     team.Config
 	Tiles    tiles.Config
+	Traffic  traffic.Config
 	Upstream upstream.Config
 }
 
