@@ -17,6 +17,8 @@ type provider struct {
 
 var all = []provider{
 	{registerTiles, getTileEnvironment},
+	{registerForecast, getForecastEnvironment},
+	{registerAirports, getAirportEnvironment},
 	{registerOpenAIP, getOpenAIPEnvironment},
 	{registerOverpass, getOverpassEnvironment},
 	{registerADSB, getADSBEnvironment},

@@ -10,6 +10,7 @@ var concerns = []func(*App) error{
 	wireFiles,
 	wireRecords,
 	wireTiles,
+	wireWeather,
 	wireAirspace,
 	wireObstacle,
 	wireTraffic,

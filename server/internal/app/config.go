@@ -16,6 +16,7 @@ import (
 	"crownline/server/internal/tiles"
 	"crownline/server/internal/traffic"
 	"crownline/server/internal/upstream"
+	"crownline/server/internal/weather"
 )
 
 // Config holds every package's settings.
@@ -35,6 +36,7 @@ type Config struct {
 	Tiles    tiles.Config
 	Traffic  traffic.Config
 	Upstream upstream.Config
+	Weather  weather.Config
 }
 
 // LoadConfig reads the settings from environment variables given by name.
