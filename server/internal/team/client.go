@@ -165,7 +165,7 @@ func (c *client) resolveTeam(ctx context.Context, code *string) (teamID string, 
 	if err := c.hub.takeJoinAttempt(ctx, c); err != nil {
 		return "", false, err
 	}
-	teamID, previousTeamID, err := c.hub.Store.join(ctx, c.AccountID, normalizeCode(*code))
+	teamID, previousTeamID, err := c.hub.Store.join(ctx, c.Caller, normalizeCode(*code))
 	if err == nil && previousTeamID != "" {
 		c.hub.announceChange(ctx, previousTeamID)
 	}
@@ -229,6 +229,10 @@ func (c *client) leaveRoom() {
 // reportError does nothing when err is nil.
 func (c *client) reportError(err error, noticeID *string) {
 	if err == nil {
+		return
+	}
+	if errors.Is(err, errSessionEnded) {
+		c.socket.Close(closeSessionEnded)
 		return
 	}
 	public := toRefusal(err)

@@ -25,6 +25,9 @@ var (
 	errUnavailable   = &refusal{api.TeamErrorCodeUnavailable, "the server cannot handle this message now"}
 )
 
+// errSessionEnded closes the socket in place of an error message.
+var errSessionEnded = errors.New("session has ended")
+
 func (r *refusal) Error() string {
 	return r.message
 }

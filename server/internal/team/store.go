@@ -13,6 +13,7 @@ import (
 	"crownline/server/api"
 	"crownline/server/internal/account"
 	"crownline/server/internal/apierror"
+	"crownline/server/internal/httpserver"
 )
 
 const (
@@ -84,8 +85,12 @@ func (s *Store) getCurrent(ctx context.Context, accountID string) (team, error) 
 
 // join makes the account a member of the team with the given normalized code. previousTeamID is
 // the team that the account left for it, if any.
-func (s *Store) join(ctx context.Context, accountID, code string) (teamID, previousTeamID string, err error) {
+func (s *Store) join(ctx context.Context, caller httpserver.Caller, code string) (teamID, previousTeamID string, err error) {
+	accountID := caller.AccountID
 	err = s.transact(ctx, accountID, func(tx *gorm.DB) error {
+		if err := checkSession(tx, caller.SessionID); err != nil {
+			return err
+		}
 		target, err := findTeam(tx, "teams.code = ?", code)
 		if err != nil {
 			return err
@@ -217,6 +222,15 @@ func incrementVersion(tx *gorm.DB, teamID string) (version int64, err error) {
 		return 0, errTeamNotFound
 	}
 	return version, nil
+}
+
+// checkSession catches a sign-out that happened on another instance after the handshake.
+func checkSession(tx *gorm.DB, sessionID string) error {
+	lookup := tx.Exec("SELECT 1 FROM sessions WHERE id = ?", sessionID)
+	if lookup.Error == nil && lookup.RowsAffected == 0 {
+		return errSessionEnded
+	}
+	return lookup.Error
 }
 
 func deleteMember(tx *gorm.DB, accountID string) error {
