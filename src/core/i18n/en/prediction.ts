@@ -1,1 +1,3 @@
-export const prediction = {} as const;
+export const prediction = {
+  landing: { point: 'Predicted landing point' },
+} as const;

@@ -1,1 +1,22 @@
-export const waypoints = {} as const;
+export const waypoints = {
+  title: 'Waypoints',
+  defaultName: 'Waypoint {number}',
+  add: 'Add waypoint at map centre',
+  empty: 'Press and hold the map to mark a field or a target.',
+  target: 'Target',
+  activate: 'Steer to it',
+  deactivate: 'Stop steering to it',
+  activateNamed: 'Steer to {name}',
+  deactivateNamed: 'Stop steering to {name}',
+  rename: 'Rename',
+  renameTitle: 'Rename waypoint',
+  name: 'Name',
+  nameMissing: 'Enter a name.',
+  nameTooLong: 'Use at most {max} characters.',
+  delete: 'Delete waypoint',
+  deleted: '{name} deleted',
+  distance: 'Distance',
+  bearing: 'Bearing',
+  elevation: 'Elevation',
+  waitingForPosition: 'Waiting for your position',
+} as const;

@@ -1,0 +1,50 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+
+import type { LatLon } from '@/core/geo/coordinates';
+import { computeDestination } from '@/core/geo/great-circle';
+import { t } from '@/core/i18n/translate';
+import type { MapLayer, MapMarker, MapPolygon } from '@/core/platform/map/map-scene';
+import { applyOpacity } from '@/core/theme/color-ramp';
+import { hues } from '@/core/theme/tokens';
+import { formatShortAge, SECOND_MS } from '@/core/units/time-format';
+
+const CIRCLE_VERTEX_COUNT = 48;
+const AREA_FILL_OPACITY = 0.2;
+const MARKER_SIZE = 28;
+
+/** The flight computer's landing prediction, or the part of it that the crew receives. */
+interface DrawnLanding {
+  readonly point: (LatLon & { readonly timeToLandingS?: number | null }) | null;
+  readonly area: (LatLon & { readonly radiusM: number; readonly opacity?: number }) | null;
+}
+
+function createAreaPolygon(area: NonNullable<DrawnLanding['area']>): MapPolygon {
+  const { radiusM, opacity = 1 } = area;
+  return {
+    id: 'area',
+    ring: Array.from({ length: CIRCLE_VERTEX_COUNT }, (_, index) =>
+      computeDestination(area, (360 * index) / CIRCLE_VERTEX_COUNT, radiusM)
+    ),
+    stroke: { color: applyOpacity(hues.green, opacity), width: 2.5 },
+    fillColor: applyOpacity(hues.green, AREA_FILL_OPACITY * opacity),
+  };
+}
+
+function createPointMarker(point: NonNullable<DrawnLanding['point']>): MapMarker {
+  const { lat, lon, timeToLandingS = null } = point;
+  return {
+    id: 'point',
+    position: { lat, lon },
+    symbol: { kind: 'disc', icon: ArrowDownToLine, color: hues.green, size: MARKER_SIZE },
+    label: timeToLandingS === null ? undefined : formatShortAge(timeToLandingS * SECOND_MS),
+    accessibilityLabel: t('prediction.landing.point'),
+  };
+}
+
+export function createLandingLayer({ point, area }: DrawnLanding, id = 'landing'): MapLayer {
+  return {
+    id,
+    polygons: area ? [createAreaPolygon(area)] : [],
+    markers: point ? [createPointMarker(point)] : [],
+  };
+}
