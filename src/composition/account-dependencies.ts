@@ -4,6 +4,7 @@ import { createFlightFeature } from './features/flight';
 import { createHazardsFeature } from './features/hazards';
 import { createLogbookFeature } from './features/logbook';
 import { createOfflineFeature } from './features/offline';
+import { createPredictionFeature } from './features/prediction';
 import { createQnhFeature } from './features/qnh';
 import { createRecordingFeature } from './features/recording';
 import { createSettingsFeature } from './features/settings';
@@ -11,6 +12,7 @@ import { createSyncFeature } from './features/sync';
 import { createTerrainFeature } from './features/terrain';
 import { createTrafficFeature } from './features/traffic';
 import { createWarningsFeature } from './features/warnings';
+import { createWaypointsFeature } from './features/waypoints';
 import { createWeatherFeature } from './features/weather';
 
 /** Builds one account's features in dependency order. Each names the earlier ones that it uses. */
@@ -21,6 +23,7 @@ export function createAccountDependencies(resources: AccountResources) {
   const settings = createSettingsFeature(context);
   const terrain = createTerrainFeature(context);
   const flight = createFlightFeature(context);
+  const waypoints = createWaypointsFeature(context);
   const qnh = createQnhFeature(context);
   const weather = createWeatherFeature(context, { qnh });
   const balloons = createBalloonsFeature(context);
@@ -34,6 +37,7 @@ export function createAccountDependencies(resources: AccountResources) {
   ]);
   hazards.followRecorder(recording.recorder);
   traffic.followRecorder(recording.recorder);
+  const prediction = createPredictionFeature(context);
   const logbook = createLogbookFeature(context, { flight });
   const warnings = createWarningsFeature(context, { settings, recording });
 
@@ -43,8 +47,10 @@ export function createAccountDependencies(resources: AccountResources) {
     settings,
     terrain,
     flight,
+    waypoints,
     qnh,
     weather,
+    prediction,
     balloons,
     hazards,
     traffic,

@@ -4,12 +4,14 @@ import { BalloonsContext } from '@/features/balloons/presentation/balloons-conte
 import { HazardsContext } from '@/features/hazards/presentation/hazards-context';
 import { LogbookContext } from '@/features/logbook/presentation/logbook-context';
 import { OfflineContext } from '@/features/offline/presentation/offline-context';
+import { PredictionContext } from '@/features/prediction/presentation/prediction-context';
 import { RecordingContext } from '@/features/recording/presentation/recording-context';
 import { SettingsContext } from '@/features/settings/presentation/settings-context';
 import { SyncContext } from '@/features/sync/presentation/sync-context';
 import { TerrainContext } from '@/features/terrain/presentation/terrain-context';
 import { TrafficContext } from '@/features/traffic/presentation/traffic-context';
 import { WarningsContext } from '@/features/warnings/presentation/warnings-context';
+import { WaypointsContext } from '@/features/waypoints/presentation/waypoints-context';
 import { QnhContext } from '@/features/weather/presentation/qnh-context';
 import { WeatherContext } from '@/features/weather/presentation/weather-context';
 
@@ -27,6 +29,8 @@ export function AccountProviders({ account, children }: AccountProvidersProps) {
     <SettingsContext key="settings" value={account.settings} />,
     <TerrainContext key="terrain" value={account.terrain} />,
     <LogbookContext key="logbook" value={account.logbook} />,
+    <WaypointsContext key="waypoints" value={account.waypoints} />,
+    <PredictionContext key="prediction" value={account.prediction} />,
     <QnhContext key="qnh" value={account.qnh} />,
     <WeatherContext key="weather" value={account.weather} />,
     <BalloonsContext key="balloons" value={account.balloons} />,

@@ -9,8 +9,10 @@ import type { PlatformServices } from '@/core/platform/platform-services';
 import { findUnusedName, type Waypoint } from '../../domain/waypoint';
 import type { WaypointRepository } from '../../domain/waypoint-repository';
 
-export interface WaypointStoreState
-  extends Pick<WaypointRepository, 'rename' | 'remove' | 'setActive'> {
+export interface WaypointStoreState extends Pick<
+  WaypointRepository,
+  'rename' | 'remove' | 'setActive'
+> {
   /** Newest first. */
   readonly waypoints: readonly Waypoint[];
   readonly activeWaypoint: Waypoint | null;
