@@ -1,14 +1,13 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 
 import type { LatLon } from '@/core/geo/coordinates';
-import { computeDestination } from '@/core/geo/great-circle';
+import { createCircleRing } from '@/core/geo/great-circle';
 import { t } from '@/core/i18n/translate';
 import type { MapLayer, MapMarker, MapPolygon } from '@/core/platform/map/map-scene';
 import { applyOpacity } from '@/core/theme/color-ramp';
 import { hues } from '@/core/theme/tokens';
 import { formatShortAge, SECOND_MS } from '@/core/units/time-format';
 
-const CIRCLE_VERTEX_COUNT = 48;
 const AREA_FILL_OPACITY = 0.2;
 const MARKER_SIZE = 28;
 
@@ -22,9 +21,7 @@ function createAreaPolygon(area: NonNullable<DrawnLanding['area']>): MapPolygon 
   const { radiusM, opacity = 1 } = area;
   return {
     id: 'area',
-    ring: Array.from({ length: CIRCLE_VERTEX_COUNT }, (_, index) =>
-      computeDestination(area, (360 * index) / CIRCLE_VERTEX_COUNT, radiusM)
-    ),
+    ring: createCircleRing(area, radiusM),
     stroke: { color: applyOpacity(hues.green, opacity), width: 2.5 },
     fillColor: applyOpacity(hues.green, AREA_FILL_OPACITY * opacity),
   };

@@ -1,0 +1,92 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Target from 'lucide-react-native/icons/target';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/core/components/button';
+import { Figure, FigureGrid } from '@/core/components/figure';
+import { IconButton } from '@/core/components/icon-button';
+import { IconDisc } from '@/core/components/icon-disc';
+import { Column } from '@/core/components/layout';
+import { Card } from '@/core/components/section';
+import { Sheet } from '@/core/components/sheet';
+import { useDisclosure } from '@/core/components/use-disclosure';
+import type { LatLon } from '@/core/geo/coordinates';
+import { t } from '@/core/i18n/translate';
+import { useFormatter } from '@/features/settings/presentation/settings-context';
+import { useElevationM } from '@/features/terrain/presentation/use-elevation';
+
+import { useWaypointActions } from '../use-waypoint-actions';
+import { useBearingTo, useDistanceTo } from '../use-waypoint-course';
+import { getWaypointSymbol } from '../waypoint-style';
+import { useWaypoints } from '../waypoints-context';
+import type { Waypoint } from '../../domain/waypoint';
+import { RenameDialog } from './rename-dialog';
+
+const DETENTS = [0.6, 1];
+
+interface WaypointSheetProps {
+  readonly waypointId: string;
+  readonly topInset: number;
+  readonly onClose: () => void;
+  /** Other features' content for the waypoint, shown under the main action. */
+  readonly renderExtras?: (waypoint: Waypoint) => ReactNode;
+}
+
+function WaypointFigures({ position }: { readonly position: LatLon }) {
+  const elevation = useFormatter().altitude(useElevationM(position));
+  return (
+    <Card>
+      <FigureGrid>
+        <Figure label={t('waypoints.distance')} {...useDistanceTo(position)} />
+        <Figure label={t('waypoints.bearing')} {...useBearingTo(position)} />
+        <Figure label={t('waypoints.elevation')} {...elevation} />
+      </FigureGrid>
+    </Card>
+  );
+}
+
+/** Renders nothing once the waypoint is deleted, here or on another device. */
+export function WaypointSheet({ waypointId, renderExtras, ...sheetProps }: WaypointSheetProps) {
+  const waypoint = useWaypoints().find(({ id }) => id === waypointId);
+  const { toggleActive, deleteWaypoint } = useWaypointActions();
+  const renameDialog = useDisclosure();
+  if (!waypoint) return null;
+
+  return (
+    <>
+      <Sheet
+        {...sheetProps}
+        title={waypoint.name}
+        leading={<IconDisc {...getWaypointSymbol(waypoint)} />}
+        actions={
+          <IconButton icon={Pencil} label={t('waypoints.rename')} onPress={renameDialog.open} />
+        }
+        detents={DETENTS}
+        initialDetentIndex={0}
+      >
+        <Column gap="md">
+          <WaypointFigures position={waypoint.position} />
+          <Button
+            size="flight"
+            icon={Target}
+            variant={waypoint.isActive ? 'neutral' : 'primary'}
+            label={t(waypoint.isActive ? 'waypoints.deactivate' : 'waypoints.activate')}
+            onPress={() => toggleActive(waypoint)}
+          />
+          {renderExtras?.(waypoint)}
+          <Button
+            icon={Trash}
+            variant="destructive"
+            label={t('waypoints.delete')}
+            onPress={() => {
+              deleteWaypoint(waypoint);
+              sheetProps.onClose();
+            }}
+          />
+        </Column>
+      </Sheet>
+      {renameDialog.isOpen && <RenameDialog waypoint={waypoint} onClose={renameDialog.close} />}
+    </>
+  );
+}
