@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Target from 'lucide-react-native/icons/target';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/core/components/button';
@@ -77,7 +77,7 @@ export function WaypointSheet({ waypointId, renderExtras, ...sheetProps }: Waypo
           {renderExtras?.(waypoint)}
           <Button
             icon={Trash}
-            variant="destructive"
+            variant="neutral"
             label={t('waypoints.delete')}
             onPress={() => {
               deleteWaypoint(waypoint);
