@@ -26,6 +26,8 @@ export const map = {
     track: { label: 'Track', name: 'Track' },
     qnh: { label: 'QNH', name: 'QNH' },
     flightTime: { label: 'Flight', name: 'Flight time' },
+    waypointDistance: { label: 'Dist', name: 'Distance to waypoint' },
+    waypointBearing: { label: 'Brg', name: 'Bearing to waypoint' },
     clock: { label: 'Time', name: 'Time of day' },
   },
 } as const;

@@ -14,6 +14,8 @@ export const DATA_FIELD_IDS = [
   'qnh',
   'flightTime',
   'clock',
+  'waypointDistance',
+  'waypointBearing',
 ] as const;
 export type DataFieldId = (typeof DATA_FIELD_IDS)[number];
 
@@ -37,6 +39,11 @@ export const settingsSchema = z.object({
   showObstacles: z.boolean(),
   showSensitiveAreas: z.boolean(),
   showTraffic: z.boolean(),
+  showCourseTicks: z.boolean(),
+  showDriftEnvelope: z.boolean(),
+  showLandingPrediction: z.boolean(),
+  showPlannedTrajectory: z.boolean(),
+  pinWindLadder: z.boolean(),
 });
 export type Settings = Readonly<z.infer<typeof settingsSchema>>;
 
@@ -66,5 +73,10 @@ export function createDefaultSettings(regionCode: string | null): Settings {
     showObstacles: true,
     showSensitiveAreas: true,
     showTraffic: true,
+    showCourseTicks: true,
+    showDriftEnvelope: true,
+    showLandingPrediction: true,
+    showPlannedTrajectory: true,
+    pinWindLadder: false,
   };
 }

@@ -10,6 +10,10 @@ import {
   VerticalSpeedField,
 } from '@/features/recording/presentation/fields/flight-fields';
 import type { DataFieldId } from '@/features/settings/domain/settings';
+import {
+  WaypointBearingField,
+  WaypointDistanceField,
+} from '@/features/waypoints/presentation/components/waypoint-fields';
 import { QnhField } from '@/features/weather/presentation/components/qnh-field';
 
 export const fieldComponents: Readonly<Record<DataFieldId, ComponentType>> = {
@@ -21,4 +25,6 @@ export const fieldComponents: Readonly<Record<DataFieldId, ComponentType>> = {
   qnh: QnhField,
   flightTime: FlightTimeField,
   clock: ClockField,
+  waypointDistance: WaypointDistanceField,
+  waypointBearing: WaypointBearingField,
 };

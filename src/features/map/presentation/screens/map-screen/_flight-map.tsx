@@ -5,12 +5,14 @@ import type { MapLayer } from '@/core/platform/map/map-scene';
 import type { MapInsets, MapViewport } from '@/core/platform/map/map-view';
 import { useRecording } from '@/features/recording/presentation/recording-context';
 import { useSetting } from '@/features/settings/presentation/settings-context';
+import { useWaypointLayer } from '@/features/waypoints/presentation/waypoint-layer';
 
 import { BaseMap } from '../../components/base-map';
 import { createLiveTrackLayerBuilder } from '../../layers/live-track-layer';
 import { createOwnPositionLayer } from '../../layers/own-position-layer';
 import type { MapSheet } from './_map-sheets';
 import type { MapCameraControl } from './_use-map-camera';
+import { useWaypointEditing } from './_use-waypoint-editing';
 
 interface FlightMapProps {
   readonly camera: MapCameraControl;
@@ -39,7 +41,8 @@ export function FlightMap(props: FlightMapProps) {
     insets,
     onViewportChange,
   } = props;
-  const layers = [...useLiveTrackLayers(), useOwnPositionLayer()];
+  const { openWaypoint, addAndOpenWaypoint } = useWaypointEditing(props.onOpenSheet);
+  const layers = [...useLiveTrackLayers(), useWaypointLayer(openWaypoint), useOwnPositionLayer()];
   return (
     <BaseMap
       ref={mapRef}
@@ -47,6 +50,7 @@ export function FlightMap(props: FlightMapProps) {
       insets={insets}
       initialCamera={initialCamera}
       accessibilityLabel={t('map.label')}
+      onLongPress={addAndOpenWaypoint}
       onPan={stopFollowing}
       onViewportChange={onViewportChange}
     />

@@ -1,8 +1,12 @@
 import { ArmingSheet } from '@/features/recording/presentation/components/arming-sheet';
+import { WaypointSheet } from '@/features/waypoints/presentation/components/waypoint-sheet';
 
 import { LayersSheet } from './_layers-sheet';
 
-export type MapSheet = { readonly type: 'arming' } | { readonly type: 'layers' };
+export type MapSheet =
+  | { readonly type: 'arming' }
+  | { readonly type: 'layers' }
+  | { readonly type: 'waypoint'; readonly waypointId: string };
 
 interface MapSheetsProps {
   readonly sheet: MapSheet;
@@ -15,6 +19,8 @@ export function MapSheets({ sheet, topInset, onClose }: MapSheetsProps) {
   switch (sheet.type) {
     case 'arming':
       return <ArmingSheet onClose={onClose} />;
+    case 'waypoint':
+      return <WaypointSheet waypointId={sheet.waypointId} topInset={topInset} onClose={onClose} />;
     case 'layers':
       return <LayersSheet topInset={topInset} onClose={onClose} />;
   }
