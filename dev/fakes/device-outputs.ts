@@ -10,6 +10,15 @@ export interface RecordedSharedFile {
   readonly html: string | null;
 }
 
+export interface PlayedVoiceSegment {
+  /** Real Unix time, not the app's clock. */
+  readonly endedAtMs: number;
+  readonly durationMs: number;
+  readonly peakAmplitude: number;
+  /** From the zero crossings, so it is meaningful for a pure tone only. */
+  readonly frequencyHz: number;
+}
+
 /** What the app has sent to the fake device, oldest first. */
 export interface DeviceOutputs {
   sharedFiles: RecordedSharedFile[];
@@ -17,6 +26,7 @@ export interface DeviceOutputs {
   printedDocuments: { readonly path: string; readonly html: string }[];
   spokenTexts: string[];
   alarmTones: AlarmTone[];
+  voiceSegments: PlayedVoiceSegment[];
   vibrations: HapticPattern[];
   postedNotifications: LocalNotification[];
   scheduledNotifications: (LocalNotification & { readonly timeMs: number })[];
@@ -35,6 +45,7 @@ export function createDeviceOutputs(): DeviceOutputs {
     printedDocuments: [],
     spokenTexts: [],
     alarmTones: [],
+    voiceSegments: [],
     vibrations: [],
     postedNotifications: [],
     scheduledNotifications: [],

@@ -31,6 +31,8 @@ import {
   type FakeBarometer,
   type FakeLocation,
 } from './fake-sensors';
+import { createFakeSocketService, type FakeSocketService } from './fake-socket';
+import { createFakeMicrophone, createFakeVoicePlayback, type FakeMicrophone } from './fake-voice';
 
 const DEFAULT_START_TIME_MS = Date.UTC(2026, 5, 21, 4, 0, 0);
 
@@ -58,6 +60,8 @@ export interface FakePlatform extends PlatformServices {
   readonly database: FakeDatabaseService;
   readonly documentPicker: FakeDocumentPicker;
   readonly notifications: FakeNotifications;
+  readonly socket: FakeSocketService;
+  readonly microphone: FakeMicrophone;
   /** While true, file writes, downloads, and SQL inserts and updates fail. */
   readonly isDiskFull: Observable<boolean>;
   readonly outputs: DeviceOutputs;
@@ -99,6 +103,9 @@ export async function createFakePlatform(options: FakePlatformOptions = {}): Pro
     print: createFakePrint(files, outputs),
     share: createFakeShare(files, outputs),
     notifications: createFakeNotifications(outputs),
+    socket: createFakeSocketService(),
+    microphone: createFakeMicrophone(),
+    voicePlayback: createFakeVoicePlayback(outputs),
     isDiskFull,
     outputs,
     restart: () => {

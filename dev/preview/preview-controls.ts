@@ -1,5 +1,4 @@
 import type { Clock } from '@/core/platform/clock';
-import { createObservable } from '@/core/platform/emitter';
 
 import type { FakePlatform } from '../fakes/fake-platform';
 import { parseCsvSamples } from '../simulator/csv-samples';
@@ -32,7 +31,7 @@ export function createPreviewControls(
   const permissions = {
     location: fake.location.permission,
     notifications: fake.notifications.permission,
-    microphone: createObservable(settings.permissions.microphone),
+    microphone: fake.microphone.permission,
   };
 
   function updateSettings(changes: Partial<DeviceSettings>): void {

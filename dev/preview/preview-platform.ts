@@ -4,6 +4,8 @@ import { createFakePlatform } from '../fakes/fake-platform';
 import type { SimulatorControls } from '../simulator/simulator-controls';
 import { blockRequestsWhileOffline, resolveApiBaseUrl } from './api-connection';
 import { createBrowserDocumentPicker, createInteractiveServices } from './browser-effects';
+import { createBrowserSocketService } from './browser-socket';
+import { createBrowserMicrophone, createBrowserVoicePlayback } from './browser-voice';
 import { createMapLibreView } from './map/maplibre-view';
 import { registerTileProtocol } from './map/tile-protocol';
 import { createPreviewControls } from './preview-controls';
@@ -32,6 +34,9 @@ export async function createPreviewPlatform(): Promise<{
       regionCode: new Intl.Locale(navigator.language).region ?? null,
     },
     documentPicker: createBrowserDocumentPicker(fake),
+    socket: createBrowserSocketService(fake.network),
+    microphone: createBrowserMicrophone(fake.microphone),
+    voicePlayback: createBrowserVoicePlayback(fake.voicePlayback),
     MapView: createMapLibreView(fake.network),
   };
   return { platform, controls };

@@ -18,7 +18,9 @@ import type { NotificationService } from './notifications';
 import type { PrintService } from './print';
 import type { SecureStorageService } from './secure-storage';
 import type { ShareService } from './share';
+import type { SocketService } from './socket';
 import type { SpeechService } from './speech';
+import type { MicrophoneService, VoicePlaybackService } from './voice';
 
 /** Everything that the app needs from the device. An entry point supplies it. */
 export interface PlatformServices {
@@ -48,4 +50,7 @@ export interface PlatformServices {
   readonly alarmSound: AlarmSoundService;
   readonly keepAwake: KeepAwakeService;
   readonly links: LinkService;
+  readonly socket: SocketService;
+  readonly microphone: MicrophoneService;
+  readonly voicePlayback: VoicePlaybackService;
 }

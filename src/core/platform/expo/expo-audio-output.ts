@@ -1,22 +1,13 @@
-import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import * as Speech from 'expo-speech';
 
 import type { AlarmSoundService, AlarmTone } from '../alarm-sound';
 import { createToneWav } from '../alarm-tones';
 import type { SpeechService } from '../speech';
+import type { AudioSession } from './expo-audio-session';
 import { callNative } from './native-call';
 import { createSerialQueue } from './serial-queue';
-
-/** Set before each sound, because audio capture replaces the iOS session's category. */
-export function enableAudiblePlayback(): Promise<void> {
-  return setAudioModeAsync({
-    playsInSilentMode: true,
-    shouldPlayInBackground: true,
-    // iOS lets a background app start a sound only in a session that mixes with others.
-    interruptionMode: 'mixWithOthers',
-  });
-}
 
 /** Checked on each call, because the system can empty the cache directory at any time. */
 function prepareToneFile(tone: AlarmTone): File {
@@ -26,7 +17,7 @@ function prepareToneFile(tone: AlarmTone): File {
   return file;
 }
 
-export function createExpoAlarmSound(): AlarmSoundService {
+export function createExpoAlarmSound(session: AudioSession): AlarmSoundService {
   const enqueue = createSerialQueue();
   let player: AudioPlayer | null = null;
 
@@ -34,7 +25,7 @@ export function createExpoAlarmSound(): AlarmSoundService {
     play: (tone) =>
       enqueue(() =>
         callNative('unexpected', `playing tone ${tone}`, async () => {
-          await enableAudiblePlayback();
+          await session.enablePlayback();
           // Deactivating the session at the tone's end would cut off the spoken warning.
           player ??= createAudioPlayer(null, { keepAudioSessionActive: true });
           player.replace({ uri: prepareToneFile(tone).uri });
@@ -46,13 +37,13 @@ export function createExpoAlarmSound(): AlarmSoundService {
   };
 }
 
-export function createExpoSpeech(): SpeechService {
+export function createExpoSpeech(session: AudioSession): SpeechService {
   const enqueue = createSerialQueue();
   return {
     speak: (text) =>
       void enqueue(() =>
         callNative('unexpected', 'speaking', async () => {
-          await enableAudiblePlayback();
+          await session.enablePlayback();
           Speech.speak(text, { language: 'en' });
         })
       ),

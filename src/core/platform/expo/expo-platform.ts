@@ -6,6 +6,7 @@ import { t } from '@/core/i18n/translate';
 
 import type { PlatformServices } from '../platform-services';
 import { createExpoAlarmSound, createExpoSpeech } from './expo-audio-output';
+import { createExpoAudioSession } from './expo-audio-session';
 import { createExpoBarometer } from './expo-barometer';
 import { createExpoBrightness } from './expo-brightness';
 import { createExpoClipboard } from './expo-clipboard';
@@ -17,9 +18,12 @@ import { createExpoHaptics } from './expo-haptics';
 import { createExpoKeepAwake } from './expo-keep-awake';
 import { createExpoLinks } from './expo-links';
 import { createExpoLocation } from './expo-location';
+import { createExpoMicrophone } from './expo-microphone';
 import { createExpoNotifications } from './expo-notifications';
 import { createExpoSecureStorage } from './expo-secure-storage';
+import { createExpoVoicePlayback } from './expo-voice-playback';
 import { GoogleMapView } from './map/google-map-view';
+import { createNativeSocketService } from './native-socket';
 
 function readApiBaseUrl(): string {
   const url = process.env.EXPO_PUBLIC_API_URL;
@@ -31,6 +35,7 @@ function readApiBaseUrl(): string {
 export function createExpoPlatform(): PlatformServices {
   const [{ languageTag, regionCode }] = getLocales();
   const appState = createExpoAppState();
+  const audioSession = createExpoAudioSession();
 
   return {
     apiBaseUrl: readApiBaseUrl(),
@@ -55,10 +60,13 @@ export function createExpoPlatform(): PlatformServices {
       notice: t('notificationChannels.notice'),
     }),
     brightness: createExpoBrightness(appState),
-    speech: createExpoSpeech(),
+    speech: createExpoSpeech(audioSession),
     haptics: createExpoHaptics(),
-    alarmSound: createExpoAlarmSound(),
+    alarmSound: createExpoAlarmSound(audioSession),
     keepAwake: createExpoKeepAwake(appState),
     links: createExpoLinks(),
+    socket: createNativeSocketService(),
+    microphone: createExpoMicrophone(audioSession),
+    voicePlayback: createExpoVoicePlayback(audioSession),
   };
 }

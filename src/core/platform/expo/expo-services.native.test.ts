@@ -6,6 +6,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
 
 import { createExpoSpeech } from './expo-audio-output';
+import { createExpoAudioSession } from './expo-audio-session';
 import { createExpoBrightness } from './expo-brightness';
 import { createExpoLinks } from './expo-links';
 import { createExpoNotifications } from './expo-notifications';
@@ -38,7 +39,7 @@ test('a secret stays readable while the iPhone is locked', () => {
 });
 
 test('speech is audible in the background and with the silent switch on', async () => {
-  createExpoSpeech().speak('Power line ahead');
+  createExpoSpeech(createExpoAudioSession()).speak('Power line ahead');
   await flushPromises();
 
   expect(Audio.setAudioModeAsync).toHaveBeenCalledWith(
