@@ -7,6 +7,7 @@ import { type FetchBytes, fetchBytes } from '@/core/platform/fetch-bytes';
 import type { PlatformServices } from '@/core/platform/platform-services';
 
 import { createDeviceOutputs, type DeviceOutputs } from './device-outputs';
+import { createFakeBilling } from './fake-billing';
 import { createFakeClock, type FakeClock } from './fake-clock';
 import { createFakeDatabaseService, type FakeDatabaseService } from './fake-database';
 import {
@@ -72,6 +73,7 @@ export interface FakePlatform extends PlatformServices {
 /** An in-memory device: online, in the foreground, and with every permission granted. */
 export async function createFakePlatform(options: FakePlatformOptions = {}): Promise<FakePlatform> {
   const storage = options.storage ?? { databases: new Map(), files: new Map(), secrets: new Map() };
+  const apiBaseUrl = options.apiBaseUrl ?? 'http://api.invalid';
   const clock = createFakeClock(options.startTimeMs ?? DEFAULT_START_TIME_MS);
   const appState = createFakeAppState();
   const network = createFakeNetwork();
@@ -86,7 +88,8 @@ export async function createFakePlatform(options: FakePlatformOptions = {}): Pro
 
   return {
     ...createFakeOutputServices(outputs),
-    apiBaseUrl: options.apiBaseUrl ?? 'http://api.invalid',
+    apiBaseUrl,
+    createBilling: createFakeBilling(apiBaseUrl),
     appVersion: '1.0.0',
     clock,
     createId: () => crypto.randomUUID(),

@@ -95,6 +95,7 @@ func newHandler(instance *app.App, providerHandler http.Handler, mailbox *mailbo
 	mux.HandleFunc("GET /dev/mailbox", mailbox.serveCode)
 	mux.Handle("POST /dev/traffic", providerHandler)
 	mux.Handle("DELETE /dev/traffic/{icao24}", providerHandler)
+	mux.Handle("POST /dev/purchases", newPurchaseHandler(instance.Accounts))
 	mux.Handle("POST /dev/accounts", newAccountHandler(instance))
 	mux.Handle("POST /dev/teams/{code}/crew", newCrewHandler(instance))
 	return mux

@@ -8,6 +8,7 @@ import { createPredictionFeature } from './features/prediction';
 import { createQnhFeature } from './features/qnh';
 import { createRecordingFeature } from './features/recording';
 import { createSettingsFeature } from './features/settings';
+import { createSubscriptionFeature } from './features/subscription';
 import { createSyncFeature } from './features/sync';
 import { createTerrainFeature } from './features/terrain';
 import { createTrafficFeature } from './features/traffic';
@@ -21,6 +22,7 @@ export function createAccountDependencies(resources: AccountResources) {
   const context: AccountContext = { ...resources, createRecordRepository: sync.createRepository };
 
   const settings = createSettingsFeature(context);
+  const subscription = createSubscriptionFeature(context);
   const terrain = createTerrainFeature(context);
   const flight = createFlightFeature(context);
   const waypoints = createWaypointsFeature(context);
@@ -45,6 +47,7 @@ export function createAccountDependencies(resources: AccountResources) {
     userId: context.userId,
     sync,
     settings,
+    subscription,
     terrain,
     flight,
     waypoints,

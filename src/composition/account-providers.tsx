@@ -7,6 +7,7 @@ import { OfflineContext } from '@/features/offline/presentation/offline-context'
 import { PredictionContext } from '@/features/prediction/presentation/prediction-context';
 import { RecordingContext } from '@/features/recording/presentation/recording-context';
 import { SettingsContext } from '@/features/settings/presentation/settings-context';
+import { SubscriptionContext } from '@/features/subscription/presentation/subscription-context';
 import { SyncContext } from '@/features/sync/presentation/sync-context';
 import { TerrainContext } from '@/features/terrain/presentation/terrain-context';
 import { TrafficContext } from '@/features/traffic/presentation/traffic-context';
@@ -27,6 +28,7 @@ export function AccountProviders({ account, children }: AccountProvidersProps) {
   const providers = [
     <SyncContext key="sync" value={account.sync} />,
     <SettingsContext key="settings" value={account.settings} />,
+    <SubscriptionContext key="subscription" value={account.subscription} />,
     <TerrainContext key="terrain" value={account.terrain} />,
     <LogbookContext key="logbook" value={account.logbook} />,
     <WaypointsContext key="waypoints" value={account.waypoints} />,

@@ -24,6 +24,7 @@ var commands = []command{
 	{"serve", "Serve the HTTP API", runServe},
 	{"worker", "Run queued and periodic jobs", runWorker},
 	{"migrate", "Apply pending database migrations", runMigrate},
+	{"grant-entitlement", "Grant or revoke pro and the crew add-on", runGrantEntitlement},
 	{"import-airspace", "Import an OpenAir file, or check it with --dry-run", runImportAirspace},
 }
 

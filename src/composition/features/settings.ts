@@ -1,6 +1,7 @@
 import { latLonSchema } from '@/core/geo/coordinates-schema';
 import { createSyncedSettingsRepository } from '@/features/settings/data/synced-settings-repository';
 import { createDefaultSettings } from '@/features/settings/domain/settings';
+import { connectOutdoorBrightness } from '@/features/settings/presentation/outdoor-brightness';
 import { createFormatterStore } from '@/features/settings/presentation/stores/formatter-store';
 import { createSettingsStore } from '@/features/settings/presentation/stores/settings-store';
 
@@ -18,6 +19,7 @@ export function createSettingsFeature(context: AccountContext) {
     platform.clock
   );
   addCleanup(platform.location.subscribe(formatterStore.getState().reportPosition));
+  addCleanup(connectOutdoorBrightness(store, platform.brightness));
   return { store, formatterStore };
 }
 

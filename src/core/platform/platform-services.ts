@@ -1,6 +1,7 @@
 import type { AlarmSoundService } from './alarm-sound';
 import type { AppStateService } from './app-state';
 import type { BarometerService } from './barometer';
+import type { CreateBilling } from './billing';
 import type { BrightnessService } from './brightness';
 import type { ClipboardService } from './clipboard';
 import type { Clock } from './clock';
@@ -50,6 +51,7 @@ export interface PlatformServices {
   readonly alarmSound: AlarmSoundService;
   readonly keepAwake: KeepAwakeService;
   readonly links: LinkService;
+  readonly createBilling: CreateBilling;
   readonly socket: SocketService;
   readonly microphone: MicrophoneService;
   readonly voicePlayback: VoicePlaybackService;

@@ -29,10 +29,11 @@ export const account = {
     name: 'Your name',
     missingName: 'Enter your name.',
     role: 'How do you fly?',
+    trialNote: 'Choosing Pilot starts your free 7-day trial of Crownline Pro.',
   },
   roles: {
     pilot: 'Pilot',
-    pilotDescription: 'Plan, fly and keep a logbook. Starts your free 7-day trial.',
+    pilotDescription: 'Plan, fly and keep a logbook.',
     crew: 'Chase crew',
     crewDescription: 'Follow the balloon and talk to the pilot. Always free.',
   },
@@ -58,6 +59,31 @@ export const account = {
     warningsDetail: 'Power lines, airspace and traffic near you.',
     privacy: 'Seen only by your team',
     privacyDetail: 'Your position is shared only while you are in a team.',
+  },
+  manage: {
+    title: 'Account',
+    saved: 'Your account is saved.',
+    airborneTitle: 'You are flying',
+    airborne: 'Your role and sign-in stay as they are until you land or stop the recording.',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    synced: 'Your flights are synced. You need a connection to sign in again.',
+    unsynced: {
+      one: '1 flight or other change has not synced yet. It stays on this phone, and syncs when {email} signs in again.',
+      other:
+        '{count} flights or other changes have not synced yet. They stay on this phone, and sync when {email} signs in again.',
+    },
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'Every flight, track, balloon and waypoint is erased from the server and this phone, and your team ends. This cannot be undone, so export your logbook first.',
+    word: 'DELETE',
+    prompt: 'Type {word} to confirm',
+    done: 'Your account has been deleted.',
   },
   openFailed: {
     title: 'Your data could not be opened',

@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 
 import { t } from '@/core/i18n/translate';
 
+import { createStorelessBilling } from '../billing';
 import type { PlatformServices } from '../platform-services';
 import { createExpoAlarmSound, createExpoSpeech } from './expo-audio-output';
 import { createExpoAudioSession } from './expo-audio-session';
@@ -65,6 +66,7 @@ export function createExpoPlatform(): PlatformServices {
     alarmSound: createExpoAlarmSound(audioSession),
     keepAwake: createExpoKeepAwake(appState),
     links: createExpoLinks(),
+    createBilling: createStorelessBilling,
     socket: createNativeSocketService(),
     microphone: createExpoMicrophone(audioSession),
     voicePlayback: createExpoVoicePlayback(audioSession),

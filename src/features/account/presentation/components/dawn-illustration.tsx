@@ -29,11 +29,16 @@ function Balloon({ transform }: { readonly transform: string }) {
   );
 }
 
-/** Balloons over hills at sunrise. Fills its parent, cropped from the top. */
-export function DawnIllustration() {
+/** Balloons over hills at sunrise. Fills its parent, cropped from the top; a banner is wide and low. */
+export function DawnIllustration({ isBanner = false }: { readonly isBanner?: boolean }) {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 -260 390 600" preserveAspectRatio="xMidYMax slice">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={isBanner ? '0 120 390 170' : '0 -260 390 600'}
+        preserveAspectRatio="xMidYMax slice"
+      >
         <Defs>
           <LinearGradient id="dawn-sky" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0.1" stopColor={fixedColors.nightSky} />
@@ -48,7 +53,9 @@ export function DawnIllustration() {
         {RIDGE_PATHS.map((path, index) => (
           <Path key={path} d={path} fill={RIDGE_COLORS[index]} />
         ))}
-        <Balloon transform="translate(282 108) scale(2.3)" />
+        <Balloon
+          transform={isBanner ? 'translate(290 182) scale(1.35)' : 'translate(282 108) scale(2.3)'}
+        />
         <Balloon transform="translate(112 160) scale(0.8)" />
         <Balloon transform="translate(52 204) scale(0.4)" />
       </Svg>

@@ -17,7 +17,7 @@ import {
   type User,
 } from '../../domain/user';
 
-const roleDiscs = {
+export const roleDiscs = {
   pilot: { icon: BalloonIcon, iconColor: hues.blue },
   crew: { icon: CarFront, iconColor: hues.teal },
 } as const;
@@ -29,7 +29,12 @@ export function useProfileForm({ displayName, role }: User) {
   });
 }
 
-export function ProfileFields({ control }: { readonly control: Control<Profile> }) {
+interface ProfileFieldsProps {
+  readonly control: Control<Profile>;
+  readonly hasHadTrial?: boolean;
+}
+
+export function ProfileFields({ control, hasHadTrial = false }: ProfileFieldsProps) {
   return (
     <>
       <FormField
@@ -44,7 +49,12 @@ export function ProfileFields({ control }: { readonly control: Control<Profile> 
         control={control}
         name="role"
         render={({ field }) => (
-          <Section title={t('account.profile.role')}>
+          <Section
+            title={t('account.profile.role')}
+            footnote={
+              field.value === 'pilot' && !hasHadTrial ? t('account.profile.trialNote') : undefined
+            }
+          >
             <RowGroup>
               {ROLES.map((role) => (
                 <RadioRow

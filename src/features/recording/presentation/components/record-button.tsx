@@ -6,6 +6,7 @@ import { ConfirmDialog } from '@/core/components/confirm-dialog';
 import { FlightButton } from '@/core/components/flight-button';
 import { useDisclosure } from '@/core/components/use-disclosure';
 import { t } from '@/core/i18n/translate';
+import { useProGate } from '@/features/subscription/presentation/use-pro-gate';
 
 import { useLocation, useRecording } from '../recording-context';
 
@@ -19,6 +20,7 @@ export function RecordButton({ onStart, style }: RecordButtonProps) {
   const phase = useRecording(({ state }) => state.phase);
   const stop = useRecording((recording) => recording.stop);
   const hasPermission = useLocation(({ permission }) => permission === 'granted');
+  const requirePro = useProGate();
   const confirmation = useDisclosure();
 
   if (phase === 'idle') {
@@ -29,7 +31,7 @@ export function RecordButton({ onStart, style }: RecordButtonProps) {
         label={t('recording.startLabel')}
         caption={t('recording.start')}
         disabled={!hasPermission}
-        onPress={onStart}
+        onPress={() => requirePro(onStart)}
         style={style}
       />
     );

@@ -9,7 +9,7 @@ import { useWaypointLayer } from '@/features/waypoints/presentation/waypoint-lay
 
 import { BaseMap } from '../../components/base-map';
 import { createLiveTrackLayerBuilder } from '../../layers/live-track-layer';
-import { createOwnPositionLayer } from '../../layers/own-position-layer';
+import { createOwnPositionLayer, useOwnPositionStyle } from '../../layers/own-position-layer';
 import type { MapSheet } from './_map-sheets';
 import type { MapCameraControl } from './_use-map-camera';
 import { useWaypointEditing } from './_use-waypoint-editing';
@@ -31,7 +31,8 @@ function useLiveTrackLayers(): MapLayer[] {
 
 function useOwnPositionLayer(): MapLayer {
   const flightState = useRecording((recording) => recording.flightState);
-  return useMemo(() => createOwnPositionLayer(flightState), [flightState]);
+  const style = useOwnPositionStyle();
+  return useMemo(() => createOwnPositionLayer(flightState, style), [flightState, style]);
 }
 
 /** Stacks the features' layers, bottom first. Each hook returns the same layer until it changes. */

@@ -1,0 +1,1 @@
+export { AttributionsScreen as default } from '@/features/settings/presentation/screens/attributions-screen';

@@ -1,0 +1,1 @@
+export { MapDisplayScreen as default } from '@/features/settings/presentation/screens/map-display-screen';
