@@ -1,11 +1,11 @@
-import { ok, Result } from 'neverthrow';
+import { Result } from 'neverthrow';
 
 import type { AppError } from '@/core/errors/app-error';
 
 import type { Balloon, BalloonBody } from './balloon';
 import type { BalloonRecords } from './balloon-records';
 import type { Cylinder, CylinderBody } from './cylinder';
-import { hasSameValues } from './has-same-values';
+import { updateIfChanged } from './update-if-changed';
 
 /** A balloon with its cylinders in the order of use. */
 export interface Profile extends Balloon {
@@ -40,7 +40,7 @@ export function listProfiles(records: BalloonRecords): Result<Profile[], AppErro
   );
 }
 
-/** An untouched cylinder is not written, or it would overwrite another device's fill level. */
+/** A new cylinder is full. A stored one keeps its fill level as a fraction of its capacity. */
 function saveCylinder(
   { cylinders }: BalloonRecords,
   id: string,
@@ -50,8 +50,8 @@ function saveCylinder(
     if (!record)
       return cylinders.save(id, { ...fields, remainingKg: fields.capacityKg, state: 'full' });
     const stored = record.body;
-    const remainingKg = (stored.remainingKg / stored.capacityKg) * fields.capacityKg;
-    return hasSameValues(stored, fields) ? ok() : cylinders.update(id, { ...fields, remainingKg });
+    const remainingKg = stored.remainingKg * (fields.capacityKg / stored.capacityKg);
+    return updateIfChanged(cylinders, id, { ...fields, remainingKg });
   });
 }
 
@@ -86,9 +86,10 @@ export function saveProfile(
     .andThen(saveCylinders)
     .andThen(() => records.balloons.get(balloonId))
     .andThen((record) => {
-      const stored = record?.body;
-      const body = { measuredConsumptionKgPerMin: null, ...stored, ...fields, isDeleted: false };
-      return stored && hasSameValues(stored, body) ? ok() : records.balloons.save(balloonId, body);
+      const body = { ...fields, isDeleted: false };
+      return record
+        ? updateIfChanged(records.balloons, balloonId, body)
+        : records.balloons.save(balloonId, { ...body, measuredConsumptionKgPerMin: null });
     });
 }
 

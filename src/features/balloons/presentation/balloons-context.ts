@@ -6,11 +6,15 @@ import { createRequiredContext } from '@/core/context/create-required-context';
 import type { BalloonRecords } from '../domain/balloon-records';
 import type { LoadSheet } from '../domain/load/load-sheet';
 import type { Profile } from '../domain/profiles';
+import type { GasEstimate, GasStore } from './stores/gas-store';
 import type { ProfileStore } from './stores/profile-store';
 
 export const [BalloonsContext, useBalloonsFeature] = createRequiredContext<{
   readonly records: BalloonRecords;
+  /** The account's own directory, a path of the file service. */
+  readonly directory: string;
   readonly profileStore: ProfileStore;
+  readonly gasStore: GasStore;
 }>('BalloonsContext');
 
 /** Returns the pilot's balloons, sorted by name. */
@@ -22,6 +26,11 @@ export function useBalloons(): readonly Profile[] {
 export function useBalloon(id: string | null): Profile | null {
   const { profileStore } = useBalloonsFeature();
   return useStore(profileStore, ({ profilesById }) => profilesById.get(id ?? '') ?? null);
+}
+
+/** The estimate changes every second in flight, so select only what the component shows. */
+export function useGas<Selected>(select: (estimate: GasEstimate | null) => Selected): Selected {
+  return useStore(useBalloonsFeature().gasStore, ({ estimate }) => select(estimate));
 }
 
 /** Returns the sheet saved with the flight `id`, or the one prepared for the balloon `id`. */
