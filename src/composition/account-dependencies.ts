@@ -28,15 +28,17 @@ export function createAccountDependencies(resources: AccountResources) {
   const waypoints = createWaypointsFeature(context);
   const qnh = createQnhFeature(context);
   const weather = createWeatherFeature(context, { qnh });
-  const balloons = createBalloonsFeature(context);
+  const balloons = createBalloonsFeature(context, { settings, flight });
   const hazards = createHazardsFeature(context);
   const traffic = createTrafficFeature(context, { settings });
   const offline = createOfflineFeature(context);
   const recording = createRecordingFeature(context, { terrain, flight, qnh }, [
     weather.inputProvider,
+    balloons.inputProvider,
     hazards.inputProvider,
     traffic.inputProvider,
   ]);
+  balloons.followRecorder(recording.recorder);
   hazards.followRecorder(recording.recorder);
   traffic.followRecorder(recording.recorder);
   const prediction = createPredictionFeature(context);

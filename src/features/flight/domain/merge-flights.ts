@@ -19,6 +19,7 @@ export function mergeFlightVersions(winner: Flight, loser: Flight): Flight {
     ...winner,
     ...flightTimesSchema.parse(loser),
     ...trackFieldsSchema.parse(loser),
+    gasUsedKg: loser.gasUsedKg ?? winner.gasUsedKg,
     segmentIds,
     retiredSegmentIds,
   };

@@ -1,4 +1,5 @@
 import type { LocationFix } from '@/core/platform/location';
+import type { GasLedger } from '@/features/balloons/domain/gas/gas-ledger';
 import type {
   DetectionEvent,
   FlightPhase,
@@ -33,6 +34,8 @@ export interface FlightComputerInputs {
   readonly forecastWind: WindProfile | null;
   readonly hazards?: HazardIndex;
   readonly traffic?: TrafficPicture;
+  /** The ledger of the flight in progress. */
+  readonly gas?: GasLedger;
   /** Conditions found outside the computer, such as a storage failure, for as long as they hold. */
   readonly externalWarnings?: readonly Warning[];
 }

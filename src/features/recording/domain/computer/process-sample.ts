@@ -16,6 +16,7 @@ import {
 import type { FlightState } from '@/features/flight/domain/estimation/flight-state';
 import { acknowledgeWarning, updateWarningList } from '@/features/warnings/domain/warning-list';
 
+import { evaluateGas } from './evaluate-gas';
 import { evaluateHazards } from './evaluate-hazards';
 import { evaluateSystemWarnings } from './evaluate-system-warnings';
 import { summarizeDetection } from './flight-computer-state';
@@ -101,6 +102,7 @@ export function processSample(
 
   const conditions = [
     ...hazards.warnings,
+    ...evaluateGas(inputs.gas, detector.detection, timeMs),
     ...evaluateSystemWarnings(detector.detection, inputs.qnh, timeMs),
     ...(inputs.externalWarnings ?? []),
   ];
