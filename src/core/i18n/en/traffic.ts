@@ -1,1 +1,31 @@
-export const traffic = {} as const;
+export const traffic = {
+  title: 'Traffic',
+  categories: {
+    jet: 'Jet',
+    prop: 'Prop',
+    heli: 'Helicopter',
+    glider: 'Glider',
+    balloon: 'Balloon',
+    unknown: 'Unknown',
+  },
+  age: '{count} s',
+  markerLabel: '{category} {callsign}, {height}, {age}',
+  states: {
+    live: 'Live',
+    waiting: 'Waiting',
+    offline: 'No connection',
+    unavailable: 'Unavailable',
+    old: 'Old',
+  },
+  pills: {
+    offline: 'Traffic: No connection',
+    unavailable: 'Traffic unavailable',
+    old: 'Traffic data is old',
+  },
+  nearestFirst: 'Nearest first',
+  motion: '{speed} to {track}',
+  emptyTitle: 'No aircraft received',
+  emptyMessage: 'That does not mean an empty sky. Keep looking out.',
+  missingMessage: 'Traffic needs a connection and your position. Keep looking out.',
+  footnote: 'Many gliders and balloons send no position, and reception is poor at low level.',
+} as const;

@@ -9,6 +9,7 @@ import { CONFLICT_LOOKAHEAD_S, type TrafficWarning } from '@/features/warnings/d
 
 import {
   computeOwnPressureAltitudeM,
+  getTrafficWarningId,
   listAirborneTargets,
   type TrafficPicture,
   type TrafficTarget,
@@ -86,7 +87,7 @@ function assessTarget(
     conflict !== null && conflict.distanceM <= distanceM * MAX_CONFLICT_DISTANCE_RATIO;
   return {
     kind: 'traffic',
-    id: `traffic:${target.icao24}`,
+    id: getTrafficWarningId(target),
     severity: isConflict ? 'serious' : 'warning',
     category: target.category,
     name: target.callsign,

@@ -63,3 +63,7 @@ export function listAirborneTargets(
 export function computeOwnPressureAltitudeM({ altitudeMslM, qnhHpa }: OwnMotion): number | null {
   return altitudeMslM === null ? null : convertMslToPressureAltitudeM(altitudeMslM, qnhHpa);
 }
+
+export function getTrafficWarningId({ icao24 }: TrafficTarget): string {
+  return `traffic:${icao24}`;
+}

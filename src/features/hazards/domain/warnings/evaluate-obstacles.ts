@@ -1,4 +1,5 @@
 import {
+  computeSpeedMps,
   findNearestOnSegment,
   type LocalOffset,
   offsetPosition,
@@ -10,7 +11,7 @@ import {
 } from '@/features/flight/domain/estimation/flight-state';
 import { CONFLICT_LOOKAHEAD_S, type ObstacleWarning } from '@/features/warnings/domain/warning';
 
-import { findCrossingTimeS } from '../geometry/outline';
+import { findClosestPass, findPassAt, type LocalSegment } from '../geometry/closest-pass';
 import type { HazardIndex } from '../hazard-index';
 import type { Obstacle } from '../obstacle';
 import { computeOffsetBearingDeg, computePathBox, type OwnMotion } from './own-motion';
@@ -22,59 +23,20 @@ const CONFLICT_DISTANCE_M = { powerLine: 50, cable: 50, mast: 50, windTurbine: 1
 const CONFLICT_CLEARANCE_M = 30;
 const ORIGIN: LocalOffset = { eastM: 0, northM: 0 };
 
-/** A point of an obstacle, relative to the balloon's present position. */
-interface ObstaclePoint extends LocalOffset {
-  readonly distanceM: number;
-}
-
-/** Where and when the path comes closest to a segment. */
-interface Pass extends ObstaclePoint {
-  readonly timeS: number;
-}
-
+/** An obstacle near the path. Its points are relative to the balloon's present position. */
 interface Encounter {
   readonly obstacle: Obstacle;
-  nearest: ObstaclePoint;
-  /** Only those within the conflict distance. */
-  readonly passes: Pass[];
+  nearest: LocalOffset & { readonly distanceM: number };
+  /** Those that the balloon can reach within the lookahead. */
+  readonly reachableSegments: LocalSegment[];
 }
 
-function findClosestPass({ velocity }: OwnMotion, start: LocalOffset, end: LocalOffset): Pass {
-  const { eastMps, northMps } = velocity;
-  const crossingS = findCrossingTimeS(velocity, start, end);
-  if (crossingS !== null && crossingS <= CONFLICT_LOOKAHEAD_S) {
-    return {
-      eastM: eastMps * crossingS,
-      northM: northMps * crossingS,
-      distanceM: 0,
-      timeS: crossingS,
-    };
-  }
-  // Two segments that do not cross are closest at an end of one of them.
-  const pathEnd = {
-    eastM: eastMps * CONFLICT_LOOKAHEAD_S,
-    northM: northMps * CONFLICT_LOOKAHEAD_S,
-  };
-  let closest = createPass(findNearestOnSegment(ORIGIN, start, end), 0);
-  const atPathEnd = findNearestOnSegment(pathEnd, start, end);
-  if (atPathEnd.distanceM < closest.distanceM)
-    closest = createPass(atPathEnd, CONFLICT_LOOKAHEAD_S);
-  for (const vertex of [start, end]) {
-    const { distanceM, fraction } = findNearestOnSegment(vertex, ORIGIN, pathEnd);
-    if (distanceM < closest.distanceM)
-      closest = createPass({ ...vertex, distanceM }, fraction * CONFLICT_LOOKAHEAD_S);
-  }
-  return closest;
-}
-
-function createPass({ eastM, northM, distanceM }: ObstaclePoint, timeS: number): Pass {
-  return { eastM, northM, distanceM, timeS };
-}
+/** Returns the obstacle's top at a point less the own altitude; null when either is unknown. */
+type HeightProbe = (point: LocalOffset) => number | null;
 
 /** Groups the segments by obstacle, so that a power line is one encounter. */
 function listEncounters(own: OwnMotion, index: HazardIndex['obstacles']): Encounter[] {
-  const pathLengthM =
-    Math.hypot(own.velocity.eastMps, own.velocity.northMps) * CONFLICT_LOOKAHEAD_S;
+  const pathLengthM = computeSpeedMps(own.velocity) * CONFLICT_LOOKAHEAD_S;
   const encounters = new Map<string, Encounter>();
   for (const segment of index.search(
     computePathBox(own, CONFLICT_LOOKAHEAD_S, WARNING_DISTANCE_M)
@@ -83,47 +45,64 @@ function listEncounters(own: OwnMotion, index: HazardIndex['obstacles']): Encoun
     const start = projectToLocal(own.position, segment.start);
     const end = projectToLocal(own.position, segment.end);
     const nearest = findNearestOnSegment(ORIGIN, start, end);
-    const conflictDistanceM = CONFLICT_DISTANCE_M[obstacle.type];
-    const isReachable = nearest.distanceM <= pathLengthM + conflictDistanceM;
+    const isReachable = nearest.distanceM <= pathLengthM + CONFLICT_DISTANCE_M[obstacle.type];
     if (!isReachable && nearest.distanceM > WARNING_DISTANCE_M) continue;
 
-    const encounter = encounters.get(obstacle.id) ?? { obstacle, nearest, passes: [] };
+    const encounter = encounters.get(obstacle.id) ?? { obstacle, nearest, reachableSegments: [] };
     encounters.set(obstacle.id, encounter);
     if (nearest.distanceM < encounter.nearest.distanceM) encounter.nearest = nearest;
-    const pass = isReachable ? findClosestPass(own, start, end) : null;
-    // A closest approach that is already past is no conflict.
-    if (pass && pass.distanceM <= conflictDistanceM && pass.timeS > 0) encounter.passes.push(pass);
+    if (isReachable) encounter.reachableSegments.push({ start, end });
   }
   return [...encounters.values()];
 }
 
+/** Returns when the path meets the segment, sideways or by descending onto it; Infinity for never. */
+function findConflictTimeS(
+  { velocity, verticalSpeedMps }: OwnMotion,
+  segment: LocalSegment,
+  maxDistanceM: number,
+  probeHeightM: HeightProbe
+): number {
+  const closest = findClosestPass(velocity, segment, CONFLICT_LOOKAHEAD_S);
+  const differenceM = closest.distanceM <= maxDistanceM ? probeHeightM(closest) : null;
+  if (differenceM === null) return Infinity;
+
+  const excessM = -differenceM - CONFLICT_CLEARANCE_M;
+  // A closest approach at time 0 lies behind the balloon.
+  if (closest.timeS > 0 && excessM + verticalSpeedMps * closest.timeS < 0) return closest.timeS;
+  if (verticalSpeedMps >= 0 || differenceM > 0) return Infinity;
+
+  const descentTimeS = Math.max(0, excessM / -verticalSpeedMps);
+  const pass = findPassAt(velocity, segment, descentTimeS);
+  return descentTimeS <= CONFLICT_LOOKAHEAD_S && pass.distanceM <= maxDistanceM
+    ? descentTimeS
+    : Infinity;
+}
+
 function assessEncounter(
   own: OwnMotion,
-  { obstacle, nearest, passes }: Encounter,
+  { obstacle, nearest, reachableSegments }: Encounter,
   terrain: TerrainLookup
 ): ObstacleWarning | null {
-  /** Returns the obstacle's top at `point` less the own altitude; null when either is unknown. */
-  function computeHeightDifferenceM(point: LocalOffset): number | null {
-    const position = offsetPosition(own.position, point.eastM, point.northM);
-    const groundM = findGroundElevationM(terrain, position) ?? own.groundElevationM;
+  const probeHeightM: HeightProbe = ({ eastM, northM }) => {
+    const groundM =
+      findGroundElevationM(terrain, offsetPosition(own.position, eastM, northM)) ??
+      own.groundElevationM;
     if (groundM === null || own.lowestAltitudeMslM === null) return null;
     return groundM + obstacle.heightM - own.lowestAltitudeMslM;
-  }
+  };
 
-  const conflictTimesS = passes
-    .filter((pass) => {
-      const differenceM = computeHeightDifferenceM(pass);
-      return (
-        differenceM !== null &&
-        own.verticalSpeedMps * pass.timeS - differenceM < CONFLICT_CLEARANCE_M
-      );
-    })
-    .map(({ timeS }) => timeS);
-  const hasConflict = conflictTimesS.length > 0;
+  const maxDistanceM = CONFLICT_DISTANCE_M[obstacle.type];
+  const conflictTimeS = Math.min(
+    ...reachableSegments.map((segment) =>
+      findConflictTimeS(own, segment, maxDistanceM, probeHeightM)
+    )
+  );
+  const hasConflict = Number.isFinite(conflictTimeS);
   if (!hasConflict && nearest.distanceM > WARNING_DISTANCE_M) return null;
-  const heightDifferenceM = computeHeightDifferenceM(nearest);
-  if (!hasConflict && heightDifferenceM !== null && -heightDifferenceM >= WARNING_CLEARANCE_M)
-    return null;
+  const heightDifferenceM = probeHeightM(nearest);
+  const isWellAbove = heightDifferenceM !== null && -heightDifferenceM >= WARNING_CLEARANCE_M;
+  if (!hasConflict && isWellAbove) return null;
 
   return {
     kind: 'obstacle',
@@ -134,7 +113,7 @@ function assessEncounter(
     distanceM: nearest.distanceM,
     bearingDeg: computeOffsetBearingDeg(nearest),
     heightDifferenceM,
-    timeToConflictS: hasConflict ? Math.min(...conflictTimesS) : null,
+    timeToConflictS: hasConflict ? conflictTimeS : null,
     isHeightEstimated: obstacle.isHeightEstimated,
   };
 }

@@ -23,6 +23,8 @@ export interface HazardStoreState extends CellIndexes {
   readonly cells: Readonly<Record<HazardKind, readonly LoadedCell[]>>;
   /** The own position to within 500 m, so that it does not change with each fix. */
   readonly position: LatLon | null;
+  /** False while the map is zoomed out too far to draw every hazard in view. */
+  readonly isMapComplete: boolean;
   /** Call it with every sample. It loads the cells around `position`. */
   readonly followPosition: (position: LatLon) => void;
   readonly setViewport: (viewport: BoundingBox | null) => void;
@@ -66,6 +68,7 @@ export function createHazardStore(storage: CellStorage, clock: Clock): HazardSto
       ...mergeObstacleCells([]),
       cells: { airspaces: [], obstacles: [] },
       position: null,
+      isMapComplete: true,
       followPosition(position) {
         const previous = get().position;
         const hasMoved = !previous || computeDistanceM(previous, position) >= UPDATE_DISTANCE_M;

@@ -5,7 +5,11 @@ import { createBoxAround } from '@/core/geo/bounding-box';
 import type { LatLon } from '@/core/geo/coordinates';
 import type { Clock } from '@/core/platform/clock';
 
-import { computePollIntervalMs, POLL_RADIUS_M } from '../../domain/poll-interval';
+import {
+  computePollIntervalMs,
+  MAX_REPORT_AGE_MS,
+  POLL_RADIUS_M,
+} from '../../domain/poll-interval';
 import type { TrafficReport, TrafficRepository } from '../../domain/traffic-target';
 
 export type TrafficState =
@@ -57,4 +61,15 @@ export function createTrafficStore(repository: TrafficRepository, clock: Clock):
       },
     };
   });
+}
+
+/** Only `live` means that the map shows the aircraft that are being received. */
+export type Reception = 'live' | 'waiting' | 'offline' | 'unavailable' | 'old';
+
+export function assessReception(state: TrafficState, isOnline: boolean, nowMs: number): Reception {
+  if (!isOnline) return 'offline';
+  if (state.status === 'waiting') return 'waiting';
+  if (state.status === 'failed')
+    return ['offline', 'timeout'].includes(state.error.kind) ? 'offline' : 'unavailable';
+  return nowMs - state.report.dataAtMs > MAX_REPORT_AGE_MS ? 'old' : 'live';
 }

@@ -1,0 +1,1 @@
+export { EditAreaScreen as default } from '@/features/hazards/presentation/screens/area-editor-screen';

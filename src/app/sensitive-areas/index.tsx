@@ -1,0 +1,1 @@
+export { SensitiveAreasScreen as default } from '@/features/hazards/presentation/screens/sensitive-areas-screen';

@@ -1,0 +1,1 @@
+export { NewAreaScreen as default } from '@/features/hazards/presentation/screens/area-editor-screen';

@@ -1,0 +1,71 @@
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import { useEffect, useMemo } from 'react';
+
+import type { MapLayer } from '@/core/platform/map/map-scene';
+import type { MapViewport } from '@/core/platform/map/map-view';
+import { useTheme } from '@/core/theme/theme';
+import { useFormatter, useSetting } from '@/features/settings/presentation/settings-context';
+import { obstacleIcons } from '@/features/warnings/presentation/components/obstacle-icons';
+
+import { useHazards, useHazardsFeature, useSensitiveAreas } from '../hazards-context';
+import { createAirspaceLayerBuilder } from './airspace-layers';
+import { type DrawnLayers, NOTHING_DRAWN } from './area-shapes';
+import { createDataGapLayer } from './data-gap-layer';
+import { createDrawnView, type DrawnView } from './drawn-view';
+import { createObstacleLayerBuilder } from './obstacle-layer';
+import { createSensitiveAreaLayerBuilder } from './sensitive-area-layer';
+
+/** Keeps its identity until the viewport crosses a grid line. */
+export function useDrawnView(viewport: MapViewport | null): DrawnView | null {
+  const serializedView = JSON.stringify(viewport && createDrawnView(viewport));
+  return useMemo(() => JSON.parse(serializedView) as DrawnView | null, [serializedView]);
+}
+
+function useAirspaceLayers(view: DrawnView | null): DrawnLayers {
+  const { isDark } = useTheme();
+  const index = useHazards((hazards) => hazards.airspaces);
+  const build = useMemo(() => createAirspaceLayerBuilder(isDark), [isDark]);
+  return useMemo(() => (view ? build(index, view) : NOTHING_DRAWN), [build, index, view]);
+}
+
+function useObstacleLayers(view: DrawnView | null): DrawnLayers {
+  const format = useFormatter();
+  const index = useHazards((hazards) => hazards.obstacles);
+  const build = useMemo(() => createObstacleLayerBuilder(format, obstacleIcons), [format]);
+  return useMemo(() => (view ? build(index, view) : NOTHING_DRAWN), [build, index, view]);
+}
+
+export function useSensitiveAreaLayers(view: DrawnView | null): DrawnLayers {
+  const { isDark } = useTheme();
+  const index = useSensitiveAreas((areas) => areas.index);
+  const build = useMemo(() => createSensitiveAreaLayerBuilder(isDark, PawPrint), [isDark]);
+  return useMemo(() => (view ? build(index, view) : NOTHING_DRAWN), [build, index, view]);
+}
+
+/** Loads the hazards of the Map tab's viewport, and returns their layers, bottom first. */
+export function useHazardLayers(viewport: MapViewport | null): readonly MapLayer[] {
+  const { store } = useHazardsFeature();
+  const view = useDrawnView(viewport);
+  const [showAirspaces] = useSetting('showAirspaces');
+  const [showObstacles] = useSetting('showObstacles');
+  const [showSensitiveAreas] = useSetting('showSensitiveAreas');
+  const cells = useHazards((hazards) => hazards.cells);
+
+  const gapLayers = useMemo(() => {
+    const shownCells = [
+      ...(showAirspaces ? cells.airspaces : []),
+      ...(showObstacles ? cells.obstacles : []),
+    ];
+    return view ? [createDataGapLayer(shownCells, view)] : [];
+  }, [cells, showAirspaces, showObstacles, view]);
+  const drawn = [
+    useAirspaceLayers(showAirspaces ? view : null),
+    useSensitiveAreaLayers(showSensitiveAreas ? view : null),
+    useObstacleLayers(showObstacles ? view : null),
+  ];
+  const isComplete = drawn.every((layers) => layers.isComplete);
+
+  useEffect(() => store.getState().setViewport(view?.box ?? null), [store, view]);
+  useEffect(() => store.setState({ isMapComplete: isComplete }), [store, isComplete]);
+  return [...gapLayers, ...drawn.flatMap(({ layers }) => layers)];
+}
