@@ -1,4 +1,5 @@
 import { createWarningAnnouncer } from '@/features/warnings/presentation/warning-announcer';
+import { createWarningFollower } from '@/features/warnings/presentation/warning-follower';
 
 import type { AccountContext } from '../account-context';
 import type { RecordingFeature } from './recording';
@@ -17,9 +18,13 @@ export function createWarningsFeature(
     settingsStore: settings.store,
     formatterStore: settings.formatterStore,
   });
+  const followWarnings = createWarningFollower(announce, platform.notifications);
   addCleanup(
-    recording.recorder.subscribe(({ events }) => {
-      for (const event of events) if (event.type === 'warningRaised') announce(event.warning);
+    recording.recorder.subscribe(({ computer, events }) => {
+      const raised = events.flatMap((event) =>
+        event.type === 'warningRaised' ? event.warning : []
+      );
+      followWarnings({ timeMs: computer.timeMs, visible: computer.warnings.visible, raised });
     })
   );
   return { announce };

@@ -13,6 +13,7 @@ import { SettingsThemeProvider } from '@/features/settings/presentation/settings
 
 import { AccountProviders } from '../account-providers';
 import { useDependencies } from '../dependencies-context';
+import { WarningOverlay } from './warning-overlay';
 
 /** Sign-in and onboarding stand in front of the routes, so an invite link opens after them. */
 export function RootNavigator() {
@@ -44,6 +45,7 @@ export function RootNavigator() {
         <SettingsThemeProvider>
           <OnboardingGate>
             <RouteStack />
+            <WarningOverlay />
           </OnboardingGate>
           <ToastHost />
         </SettingsThemeProvider>

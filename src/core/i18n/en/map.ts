@@ -25,6 +25,7 @@ export const map = {
     groundSpeed: { label: 'GS', name: 'Ground speed' },
     track: { label: 'Track', name: 'Track' },
     qnh: { label: 'QNH', name: 'QNH' },
+    fis: { label: 'FIS', name: 'Flight information frequency' },
     flightTime: { label: 'Flight', name: 'Flight time' },
     waypointDistance: { label: 'Dist', name: 'Distance to waypoint' },
     waypointBearing: { label: 'Brg', name: 'Bearing to waypoint' },

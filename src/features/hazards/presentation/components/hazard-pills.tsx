@@ -3,6 +3,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 
 import { StatusPill } from '@/core/components/status-pill';
 import { t } from '@/core/i18n/translate';
+import { useRecording } from '@/features/recording/presentation/recording-context';
 
 import type { DataState } from '../../domain/data-status';
 import { HAZARD_KINDS, type HazardKind } from '../../domain/hazard-repository';
@@ -23,7 +24,8 @@ function listProblems(
 }
 
 /** Says when an empty map does not mean that there are no hazards. */
-export function HazardPills({ isAirborne }: { readonly isAirborne: boolean }) {
+export function HazardPills() {
+  const isAirborne = useRecording(({ state }) => state.phase === 'airborne');
   const states = {
     airspaces: useDataStatus('airspaces')?.state,
     obstacles: useDataStatus('obstacles')?.state,

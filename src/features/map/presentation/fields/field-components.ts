@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { FisField } from '@/features/hazards/presentation/components/fis-field';
 import {
   AltitudeAglField,
   AltitudeMslField,
@@ -23,6 +24,7 @@ export const fieldComponents: Readonly<Record<DataFieldId, ComponentType>> = {
   groundSpeed: GroundSpeedField,
   track: TrackField,
   qnh: QnhField,
+  fis: FisField,
   flightTime: FlightTimeField,
   clock: ClockField,
   waypointDistance: WaypointDistanceField,

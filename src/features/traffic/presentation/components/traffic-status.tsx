@@ -7,6 +7,7 @@ import { useIsOnline } from '@/core/context/use-is-online';
 import { useNowMs } from '@/core/context/use-now-ms';
 import { t } from '@/core/i18n/translate';
 import { formatAge, SECOND_MS } from '@/core/units/time-format';
+import { useRecording } from '@/features/recording/presentation/recording-context';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import { useTraffic } from '../traffic-context';
@@ -21,7 +22,8 @@ const TONES = {
 } as const;
 
 /** In airplane mode the map's own "No connection" pill says it for every service. */
-export function TrafficPill({ isAirborne }: { readonly isAirborne: boolean }) {
+export function TrafficPill() {
+  const isAirborne = useRecording(({ state }) => state.phase === 'airborne');
   const [showTraffic] = useSetting('showTraffic');
   const isOnline = useIsOnline();
   const reception = useReception();

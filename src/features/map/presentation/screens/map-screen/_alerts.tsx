@@ -5,8 +5,10 @@ import { Row } from '@/core/components/layout';
 import { StatusPill } from '@/core/components/status-pill';
 import { useIsOnline } from '@/core/context/use-is-online';
 import { t } from '@/core/i18n/translate';
+import { HazardPills } from '@/features/hazards/presentation/components/hazard-pills';
 import { RecordingPills } from '@/features/recording/presentation/components/recording-pills';
 import { useRecording } from '@/features/recording/presentation/recording-context';
+import { TrafficPill } from '@/features/traffic/presentation/components/traffic-status';
 import { WarningBanner } from '@/features/warnings/presentation/components/warning-banner';
 import { QnhFallbackPill } from '@/features/weather/presentation/components/qnh-field';
 
@@ -21,6 +23,8 @@ export function Alerts({ showsStatus }: { readonly showsStatus: boolean }) {
         <Row wrap gap="xs" style={styles.pills}>
           <RecordingPills />
           <QnhFallbackPill />
+          <HazardPills />
+          <TrafficPill />
           {!isOnline && <StatusPill icon={WifiOff} label={t('common.noConnection')} />}
         </Row>
       )}

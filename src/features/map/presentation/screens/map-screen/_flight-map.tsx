@@ -3,8 +3,11 @@ import { useMemo } from 'react';
 import { t } from '@/core/i18n/translate';
 import type { MapLayer } from '@/core/platform/map/map-scene';
 import type { MapInsets, MapViewport } from '@/core/platform/map/map-view';
+import { useHazardLayers } from '@/features/hazards/presentation/layers/use-hazard-layers';
+import { useAreaHitTest } from '@/features/hazards/presentation/use-area-hit-test';
 import { useRecording } from '@/features/recording/presentation/recording-context';
 import { useSetting } from '@/features/settings/presentation/settings-context';
+import { useTrafficLayer } from '@/features/traffic/presentation/use-traffic';
 import { useWaypointLayer } from '@/features/waypoints/presentation/waypoint-layer';
 
 import { BaseMap } from '../../components/base-map';
@@ -43,7 +46,14 @@ export function FlightMap(props: FlightMapProps) {
     onViewportChange,
   } = props;
   const { openWaypoint, addAndOpenWaypoint } = useWaypointEditing(props.onOpenSheet);
-  const layers = [...useLiveTrackLayers(), useWaypointLayer(openWaypoint), useOwnPositionLayer()];
+  const hasAreaAt = useAreaHitTest();
+  const layers = [
+    ...useHazardLayers(props.viewport),
+    ...useLiveTrackLayers(),
+    useWaypointLayer(openWaypoint),
+    useTrafficLayer(props.viewport, () => props.onOpenSheet({ type: 'traffic' })),
+    useOwnPositionLayer(),
+  ];
   return (
     <BaseMap
       ref={mapRef}
@@ -52,6 +62,9 @@ export function FlightMap(props: FlightMapProps) {
       initialCamera={initialCamera}
       accessibilityLabel={t('map.label')}
       onLongPress={addAndOpenWaypoint}
+      onPress={(position) =>
+        hasAreaAt(position) && props.onOpenSheet({ type: 'airspace', position })
+      }
       onPan={stopFollowing}
       onViewportChange={onViewportChange}
     />

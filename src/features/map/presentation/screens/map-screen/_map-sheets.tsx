@@ -1,4 +1,7 @@
+import type { LatLon } from '@/core/geo/coordinates';
+import { AirspaceSheet } from '@/features/hazards/presentation/components/airspace-sheet';
 import { ArmingSheet } from '@/features/recording/presentation/components/arming-sheet';
+import { TrafficSheet } from '@/features/traffic/presentation/components/traffic-sheet';
 import { WaypointSheet } from '@/features/waypoints/presentation/components/waypoint-sheet';
 
 import { LayersSheet } from './_layers-sheet';
@@ -6,6 +9,8 @@ import { LayersSheet } from './_layers-sheet';
 export type MapSheet =
   | { readonly type: 'arming' }
   | { readonly type: 'layers' }
+  | { readonly type: 'traffic' }
+  | { readonly type: 'airspace'; readonly position: LatLon }
   | { readonly type: 'waypoint'; readonly waypointId: string };
 
 interface MapSheetsProps {
@@ -21,6 +26,10 @@ export function MapSheets({ sheet, topInset, onClose }: MapSheetsProps) {
       return <ArmingSheet onClose={onClose} />;
     case 'waypoint':
       return <WaypointSheet waypointId={sheet.waypointId} topInset={topInset} onClose={onClose} />;
+    case 'airspace':
+      return <AirspaceSheet position={sheet.position} topInset={topInset} onClose={onClose} />;
+    case 'traffic':
+      return <TrafficSheet topInset={topInset} onClose={onClose} />;
     case 'layers':
       return <LayersSheet topInset={topInset} onClose={onClose} />;
   }
