@@ -1,6 +1,12 @@
 import { t } from '@/core/i18n/translate';
+import { readTrackFile } from '@/features/logbook/data/formats/read-track-file';
+import { createSharedFileExporter } from '@/features/logbook/data/shared-file-exporter';
 import { createSqliteLogbookIndex } from '@/features/logbook/data/sqlite-logbook-index';
+import { createFlightEditor } from '@/features/logbook/domain/flight-editor';
+import { createTrackImporter } from '@/features/logbook/domain/import/import-track-file';
 import { createFlightListStore } from '@/features/logbook/presentation/stores/flight-list-store';
+import { createImportStore } from '@/features/logbook/presentation/stores/import-store';
+import { createFlightDetector } from '@/features/recording/domain/computer/detect-flights';
 
 import type { AccountContext } from '../account-context';
 import type { FlightFeature } from './flight';
@@ -9,17 +15,40 @@ interface EarlierFeatures {
   readonly flight: FlightFeature;
 }
 
-export function createLogbookFeature({ database }: AccountContext, { flight }: EarlierFeatures) {
+export function createLogbookFeature(
+  { platform, database, directory, addCleanup }: AccountContext,
+  { flight }: EarlierFeatures
+) {
+  const { createId } = platform;
   const flights = flight.repository;
   const index = createSqliteLogbookIndex(database);
+  const getBalloonName = (_balloonId: string | null) => '';
+
+  const importStore = createImportStore(
+    createTrackImporter({ flights, readTrackFile, createDetector: createFlightDetector, createId })
+  );
+  addCleanup(importStore.getState().cancel);
+
   return {
     flights,
     index,
+    importStore,
+    editor: createFlightEditor(flights, createId),
+    exporter: createSharedFileExporter({
+      platform,
+      outputDirectory: `${directory}/flight-exports`,
+      flights,
+      index,
+      getBalloonName,
+    }),
     createListStore: () =>
       createFlightListStore({
         flights,
         index,
-        listSearchLabels: ({ flightType }) => [t(`logbook.flightTypes.${flightType}`)],
+        listSearchLabels: ({ balloonId, flightType }) => [
+          getBalloonName(balloonId),
+          t(`logbook.flightTypes.${flightType}`),
+        ],
       }),
   };
 }

@@ -1,39 +1,74 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
-import { Button } from '@/core/components/button';
+import { AppText } from '@/core/components/app-text';
 import { Column } from '@/core/components/layout';
+import { Screen } from '@/core/components/screen';
+import { Card } from '@/core/components/section';
+import { SegmentedControl } from '@/core/components/segmented-control';
 import { Sheet } from '@/core/components/sheet';
-import { useDisclosure } from '@/core/components/use-disclosure';
 import { t } from '@/core/i18n/translate';
-import { formatDate } from '@/core/units/time-format';
+import { formatDate, formatTime } from '@/core/units/time-format';
 import { readTrackValue } from '@/features/flight/presentation/track-line';
 import { useSetting } from '@/features/settings/presentation/settings-context';
-import { SyncBadge } from '@/features/sync/presentation/components/sync-badge';
 
-import { selectFlownPoints } from '../../../domain/track-analysis';
-import { DeleteFlightDialog } from '../../components/delete-flight-dialog';
-import { FlightNotices } from '../../components/flight-notices';
-import { navigateToFlights, type OpenFlight, WithFlight } from '../../components/with-flight';
-import { describeTimes } from '../../describe-flight';
+import { findPointAt, selectFlownPoints } from '../../../domain/track-analysis';
+import { FlightChart } from '../../components/flight-chart';
+import { TrackStatus } from '../../components/track-status';
+import { type OpenFlight, WithFlight } from '../../components/with-flight';
+import { describeTimes } from '../../describe-times';
 import { createTrackScale } from '../../track-scale';
+import { useChartPoints } from '../../use-chart-points';
+import { EntrySections } from './_entry-sections';
 import { FlightMap } from './_flight-map';
-import { NotesSection } from './_notes-section';
+import { HeaderActions } from './_header-actions';
+import { KeyFigures, PerformanceSection } from './_figures';
+import { RouteSection } from './_route-section';
+import { WindSection } from './_wind-section';
+
+const OPENING_DETENT = 0.55;
+const DETENTS = [0.2, OPENING_DETENT, 1];
+const QUANTITIES = ['altitude', 'speed'] as const;
 
 export function FlightDetailScreen() {
-  return <WithFlight>{(open) => <FlightDetail {...open} />}</WithFlight>;
+  return (
+    <WithFlight>
+      {(open) =>
+        open.flight.body.pointCount > 0 ? (
+          <TrackedFlight {...open} />
+        ) : (
+          <UntrackedFlight {...open} />
+        )
+      }
+    </WithFlight>
+  );
 }
 
-function FlightDetail({ flight, track }: OpenFlight) {
-  const deleteDialog = useDisclosure();
-  const { takeoffAtMs, landingAtMs } = flight.body;
+function UntrackedFlight({ flight }: OpenFlight) {
+  return (
+    <Screen
+      title={formatDate(flight.body.takeoffAtMs)}
+      subtitle={describeTimes(flight.body)}
+      actions={<HeaderActions flight={flight} pointCount={0} />}
+    >
+      <KeyFigures flight={flight} />
+      <RouteSection flight={flight.body} points={[]} />
+      <EntrySections flight={flight} />
+    </Screen>
+  );
+}
+
+function TrackedFlight({ flight, track, reloadTrack }: OpenFlight) {
+  const { takeoffAtMs, landingAtMs, outline, distanceM } = flight.body;
+  const [quantity, setQuantity] = useSetting('trackColor');
+  const [cursorMs, setCursorMs] = useState<number | null>(null);
   const points = useMemo(
     () =>
-      track.status === 'loaded'
-        ? selectFlownPoints(track.points, { takeoffAtMs, landingAtMs })
-        : [],
+      selectFlownPoints(track.status === 'loaded' ? track.points : [], {
+        takeoffAtMs,
+        landingAtMs,
+      }),
     [track, takeoffAtMs, landingAtMs]
   );
-  const [quantity] = useSetting('trackColor');
   const scale = useMemo(
     () =>
       createTrackScale(
@@ -42,35 +77,52 @@ function FlightDetail({ flight, track }: OpenFlight) {
       ),
     [points, quantity]
   );
+  const chartPoints = useChartPoints(points);
+  const cursor = cursorMs === null ? null : findPointAt(chartPoints, cursorMs);
+
   return (
     <Column grow>
       <FlightMap
-        outline={flight.body.outline}
+        // A split or merged track is fitted anew.
+        key={distanceM}
+        outline={outline}
         points={points}
         scale={scale}
-        cursor={null}
-        sheetFraction={0.6}
+        cursor={cursor}
+        sheetFraction={OPENING_DETENT}
       />
       <Sheet
         title={formatDate(takeoffAtMs)}
         subtitle={describeTimes(flight.body)}
-        actions={<SyncBadge state={flight.syncState} />}
+        detents={DETENTS}
+        actions={<HeaderActions flight={flight} pointCount={points.length} />}
       >
-        <FlightNotices flight={flight} onDiscarded={navigateToFlights} />
-        <NotesSection flight={flight} />
-        <Button
-          variant="neutral"
-          label={t('logbook.deletion.action')}
-          onPress={deleteDialog.open}
-        />
+        <KeyFigures flight={flight} />
+        <TrackStatus track={track} reloadTrack={reloadTrack} />
+        {points.length > 1 && (
+          <Card>
+            <FlightChart points={chartPoints} cursor={cursor} onScrub={setCursorMs} />
+            <AppText variant="footnote" color="secondary">
+              {cursor
+                ? t('logbook.chart.position', { time: formatTime(cursor.timeMs) })
+                : t('logbook.chart.hint')}
+            </AppText>
+            <SegmentedControl
+              label={t('logbook.colorBy.label')}
+              options={QUANTITIES.map((value) => ({
+                value,
+                label: t(`logbook.colorBy.options.${value}`),
+              }))}
+              value={quantity}
+              onChange={setQuantity}
+            />
+          </Card>
+        )}
+        <PerformanceSection flight={flight.body} points={points} chartPoints={chartPoints} />
+        <RouteSection flight={flight.body} points={points} />
+        <WindSection points={points} />
+        <EntrySections flight={flight} />
       </Sheet>
-      {deleteDialog.isOpen && (
-        <DeleteFlightDialog
-          flight={flight}
-          onDeleted={navigateToFlights}
-          onClose={deleteDialog.close}
-        />
-      )}
     </Column>
   );
 }

@@ -2,9 +2,11 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 
 import { EmptyState } from '@/core/components/empty-state';
 import { Screen } from '@/core/components/screen';
+import { RowGroup } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { SessionExpiredNotice } from '@/features/account/presentation/components/session-expired-notice';
 
+import { createAddRows } from './_add-menu';
 import { PlanningLinks } from './_planning-links';
 
 export function EmptyLogbook() {
@@ -17,6 +19,7 @@ export function EmptyLogbook() {
         title={t('logbook.empty.title')}
         message={t('logbook.empty.message')}
       />
+      <RowGroup>{createAddRows()}</RowGroup>
     </Screen>
   );
 }

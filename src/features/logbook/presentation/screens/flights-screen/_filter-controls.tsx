@@ -4,6 +4,8 @@ import { TextField } from '@/core/components/text-field';
 import { t } from '@/core/i18n/translate';
 
 import type { LogbookFilter } from '../../../domain/filter-entries';
+import { useBalloonOptions } from '../../use-balloon-options';
+import { createYearOptions } from '../../year-options';
 
 interface FilterControlsProps {
   readonly filter: LogbookFilter;
@@ -12,6 +14,7 @@ interface FilterControlsProps {
 }
 
 export function FilterControls({ filter, years, onChange }: FilterControlsProps) {
+  const balloonOptions = useBalloonOptions();
   return (
     <Column gap="sm">
       <TextField
@@ -24,13 +27,18 @@ export function FilterControls({ filter, years, onChange }: FilterControlsProps)
       />
       <ChipGroup
         label={t('logbook.search.year')}
-        options={[
-          { value: null, label: t('logbook.search.allYears') },
-          ...years.map((year) => ({ value: year, label: String(year) })),
-        ]}
+        options={createYearOptions(years)}
         value={filter.year}
         onChange={(year) => onChange({ ...filter, year })}
       />
+      {balloonOptions.length > 0 && (
+        <ChipGroup
+          label={t('logbook.search.balloon')}
+          options={[{ value: null, label: t('logbook.search.allBalloons') }, ...balloonOptions]}
+          value={filter.balloonId}
+          onChange={(balloonId) => onChange({ ...filter, balloonId })}
+        />
+      )}
     </Column>
   );
 }

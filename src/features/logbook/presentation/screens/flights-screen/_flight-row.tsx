@@ -14,7 +14,7 @@ import { SyncBadge } from '@/features/sync/presentation/components/sync-badge';
 
 import { FlightNotices } from '../../components/flight-notices';
 import { TrackThumbnail } from '../../components/track-thumbnail';
-import { describeSites } from '../../describe-flight';
+import { describeSites } from '../../../domain/describe-sites';
 
 interface FlightRowProps {
   readonly flight: FlightRecord;

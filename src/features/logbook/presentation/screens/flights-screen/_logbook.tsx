@@ -20,6 +20,7 @@ import { useSetting } from '@/features/settings/presentation/settings-context';
 import { EMPTY_FILTER, type LogbookFilter } from '../../../domain/filter-entries';
 import type { FlightList } from '../../stores/flight-list-store';
 import { createTrackScale, getPeakValue, getScaleColor } from '../../track-scale';
+import { AddMenu } from './_add-menu';
 import { FilterControls } from './_filter-controls';
 import { FlightRow } from './_flight-row';
 import { OverviewMap } from './_overview-map';
@@ -66,11 +67,14 @@ export function Logbook({ list, filter, onFilter, onEndReached }: LogbookProps) 
         // Searching raises the sheet, which keeps the field and the results above the keyboard.
         initialDetentIndex={DETENTS.indexOf(filter ? 1 : OPENING_DETENT)}
         actions={
-          <IconButton
-            icon={filter ? X : Search}
-            label={t(filter ? 'logbook.search.close' : 'logbook.search.open')}
-            onPress={() => onFilter(filter ? null : EMPTY_FILTER)}
-          />
+          <>
+            {filter === null && <AddMenu />}
+            <IconButton
+              icon={filter ? X : Search}
+              label={t(filter ? 'logbook.search.close' : 'logbook.search.open')}
+              onPress={() => onFilter(filter ? null : EMPTY_FILTER)}
+            />
+          </>
         }
       >
         <BottomSheetSectionList

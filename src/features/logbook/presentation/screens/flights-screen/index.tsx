@@ -1,13 +1,11 @@
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/core/components/button';
-import { EmptyState } from '@/core/components/empty-state';
 import { Screen } from '@/core/components/screen';
-import { describeError } from '@/core/i18n/describe-error';
 import { t } from '@/core/i18n/translate';
 
+import { ReadFailure } from '../../components/read-failure';
 import { useLogbookFeature } from '../../logbook-context';
 import { EmptyLogbook } from './_empty-logbook';
 import { Logbook } from './_logbook';
@@ -20,13 +18,9 @@ export function FlightsScreen() {
   if (state.status === 'failed') {
     return (
       <Screen isTab title={t('common.tabs.flights')}>
-        <EmptyState
-          icon={HardDrive}
-          title={t('logbook.readFailed')}
-          message={describeError(state.error)}
-        >
+        <ReadFailure error={state.error}>
           <Button label={t('common.retry')} onPress={reload} />
-        </EmptyState>
+        </ReadFailure>
       </Screen>
     );
   }

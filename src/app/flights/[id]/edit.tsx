@@ -1,0 +1,1 @@
+export { EditEntryScreen as default } from '@/features/logbook/presentation/screens/entry-form-screen';

@@ -1,0 +1,1 @@
+export { FlightTimesScreen as default } from '@/features/logbook/presentation/screens/flight-times-screen';

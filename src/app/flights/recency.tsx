@@ -1,0 +1,1 @@
+export { RecencyScreen as default } from '@/features/logbook/presentation/screens/recency-screen';
