@@ -42,7 +42,7 @@ export function createAccountDependencies(resources: AccountResources) {
   hazards.followRecorder(recording.recorder);
   traffic.followRecorder(recording.recorder);
   const prediction = createPredictionFeature(context);
-  const logbook = createLogbookFeature(context, { flight });
+  const logbook = createLogbookFeature(context, { flight, balloons });
   const warnings = createWarningsFeature(context, { settings, recording });
 
   return {

@@ -9,20 +9,23 @@ import { createImportStore } from '@/features/logbook/presentation/stores/import
 import { createFlightDetector } from '@/features/recording/domain/computer/detect-flights';
 
 import type { AccountContext } from '../account-context';
+import type { BalloonsFeature } from './balloons';
 import type { FlightFeature } from './flight';
 
 interface EarlierFeatures {
   readonly flight: FlightFeature;
+  readonly balloons: BalloonsFeature;
 }
 
 export function createLogbookFeature(
   { platform, database, directory, addCleanup }: AccountContext,
-  { flight }: EarlierFeatures
+  { flight, balloons }: EarlierFeatures
 ) {
   const { createId } = platform;
   const flights = flight.repository;
   const index = createSqliteLogbookIndex(database);
-  const getBalloonName = (_balloonId: string | null) => '';
+  const getBalloonName = (balloonId: string | null) =>
+    balloons.profileStore.getState().profilesById.get(balloonId ?? '')?.name ?? '';
 
   const importStore = createImportStore(
     createTrackImporter({ flights, readTrackFile, createDetector: createFlightDetector, createId })
@@ -33,7 +36,7 @@ export function createLogbookFeature(
     flights,
     index,
     importStore,
-    editor: createFlightEditor(flights, createId),
+    editor: createFlightEditor({ flights, loadSheets: balloons.records.loadSheets, createId }),
     exporter: createSharedFileExporter({
       platform,
       outputDirectory: `${directory}/flight-exports`,

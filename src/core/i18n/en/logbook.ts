@@ -74,6 +74,8 @@ export const logbook = {
     highestPoint: 'Highest point',
     intermediateLanding: 'Intermediate landing',
     onGround: '{duration} on the ground',
+    onBoard: 'On board',
+    passenger: 'Passenger {number}',
     entry: 'Logbook entry',
     edit: 'Edit entry',
     correct: 'Correct times, split or merge',

@@ -1,7 +1,8 @@
-import { err, ok, type Result, type ResultAsync } from 'neverthrow';
+import { err, ok, Result, type ResultAsync } from 'neverthrow';
 
 import { type AppError, createAppError } from '@/core/errors/app-error';
 import { HOUR_MS, MINUTE_MS } from '@/core/units/time-format';
+import type { BalloonRecords } from '@/features/balloons/domain/balloon-records';
 import type { Flight, FlightDetails, FlightRecord } from '@/features/flight/domain/flight';
 import type { FlightRepository } from '@/features/flight/domain/flight-repository';
 import type { TrackPoint } from '@/features/flight/domain/track-point';
@@ -23,6 +24,8 @@ export interface FlightEditor {
   findMergeCandidates(flight: FlightRecord): Result<FlightRecord[], AppError>;
   /** Keeps the id of `flight` and removes `other`. */
   merge(flight: FlightRecord, other: FlightRecord): FlightEdit;
+  /** Also removes the flight's load sheet, which holds passengers' names and weights. */
+  remove(id: string): Result<void, AppError>;
 }
 
 export function isLongEnough({ takeoffAtMs, landingAtMs }: TimeSpan): boolean {
@@ -77,11 +80,24 @@ function checkDurations(spans: readonly TimeSpan[]): Result<void, AppError> {
   return err(createAppError('invalidInput', message));
 }
 
-export function createFlightEditor(
-  flights: FlightRepository,
-  createId: () => string
-): FlightEditor {
+interface Dependencies {
+  readonly flights: FlightRepository;
+  readonly loadSheets: BalloonRecords['loadSheets'];
+  readonly createId: () => string;
+}
+
+export function createFlightEditor({ flights, loadSheets, createId }: Dependencies): FlightEditor {
+  const remove: FlightEditor['remove'] = (id) =>
+    flights.remove(id).andThen(() => loadSheets.remove(id));
+
+  const adoptLoadSheet = (id: string, otherId: string) =>
+    Result.combine([loadSheets.get(id), loadSheets.get(otherId)]).andThen(([sheet, otherSheet]) =>
+      !sheet && otherSheet ? loadSheets.save(id, otherSheet.body) : ok()
+    );
+
   return {
+    remove,
+
     correctTimes: ({ id, body }, span) =>
       checkDurations([span])
         .asyncAndThen(() => flights.loadTrack(id))
@@ -121,6 +137,7 @@ export function createFlightEditor(
         .andThen((points) =>
           flights.saveWithTrack(flight.id, combineFlights(flight.body, other.body), points)
         )
-        .andThen(() => flights.remove(other.id)),
+        .andThen(() => adoptLoadSheet(flight.id, other.id))
+        .andThen(() => remove(other.id)),
   };
 }

@@ -13,10 +13,10 @@ interface DeleteFlightDialogProps {
 }
 
 export function DeleteFlightDialog({ flight, onDeleted, onClose }: DeleteFlightDialogProps) {
-  const { flights } = useLogbookFeature();
+  const { editor } = useLogbookFeature();
   const { showSuccess, showFailure } = useToast();
   const deleteFlight = () =>
-    flights.remove(flight.id).match(() => {
+    editor.remove(flight.id).match(() => {
       showSuccess(t('logbook.deletion.done'));
       onDeleted?.();
     }, showFailure);

@@ -14,6 +14,7 @@ import { DeleteFlightDialog } from '../../components/delete-flight-dialog';
 import { navigateToFlights } from '../../components/with-flight';
 import { describeBalloon, useBalloonOptions } from '../../use-balloon-options';
 import { useOpenFlightId } from '../../use-open-flight-id';
+import { LoadSection } from './_load-section';
 import { NotesSection } from './_notes-section';
 
 export function EntrySections({ flight }: { readonly flight: FlightRecord }) {
@@ -28,6 +29,7 @@ export function EntrySections({ flight }: { readonly flight: FlightRecord }) {
 
   return (
     <>
+      <LoadSection flightId={id} />
       <Section title={t('logbook.detail.entry')} accessory={<SyncBadge state={syncState} />}>
         <RowGroup>
           {details.map(([field, value]) => (
