@@ -1,9 +1,15 @@
 import type { Device } from '../support/client';
 
-/** Each function switches the running app to its theme without leaving the current screen. */
+async function setTheme({ page }: Device, colorScheme: 'light' | 'dark', isOutdoor: boolean) {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate((isOn) => window.setCrownlineOutdoorMode(isOn), isOutdoor);
+}
+
+/** Each function switches the theme without leaving the screen. The last one stays in effect. */
 export const THEME_SETTERS = {
-  light: (device: Device) => device.page.emulateMedia({ colorScheme: 'light' }),
-  dark: (device: Device) => device.page.emulateMedia({ colorScheme: 'dark' }),
+  outdoor: (device: Device) => setTheme(device, 'light', true),
+  dark: (device: Device) => setTheme(device, 'dark', false),
+  light: (device: Device) => setTheme(device, 'light', false),
 };
 
 export type ThemeName = keyof typeof THEME_SETTERS;

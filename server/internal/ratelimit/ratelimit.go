@@ -37,13 +37,14 @@ func (l *Limit) UnmarshalText(text []byte) error {
 
 // Limiter enforces limits.
 type Limiter struct {
+	client    *redis.Client
 	limiter   *redis_rate.Limiter
 	keyPrefix string
 }
 
 // New returns a limiter whose Redis keys contain keyPrefix.
 func New(client *redis.Client, keyPrefix string) *Limiter {
-	return &Limiter{limiter: redis_rate.NewLimiter(client), keyPrefix: keyPrefix}
+	return &Limiter{client: client, limiter: redis_rate.NewLimiter(client), keyPrefix: keyPrefix}
 }
 
 // Take counts one event of subject against the limit called name. Past the limit it returns a
@@ -65,6 +66,18 @@ func (l *Limiter) Take(ctx context.Context, name, subject string, limit Limit) e
 // Reset deletes subject's count for the limit called name.
 func (l *Limiter) Reset(ctx context.Context, name, subject string) error {
 	return l.limiter.Reset(ctx, l.formatKey(name, subject))
+}
+
+// Forget deletes subject's counts for every limit.
+func (l *Limiter) Forget(ctx context.Context, subject string) error {
+	const scanPageSize = 1000
+	keys := l.client.Scan(ctx, 0, "*"+l.formatKey("*", subject), scanPageSize).Iterator()
+	for keys.Next(ctx) {
+		if err := l.client.Del(ctx, keys.Val()).Err(); err != nil {
+			return fmt.Errorf("delete rate limit key: %w", err)
+		}
+	}
+	return keys.Err()
 }
 
 func (l *Limiter) formatKey(name, subject string) string {
