@@ -14,7 +14,7 @@ export const team = {
     action: 'Join team',
     privacy: 'The team sees your position until you leave, also while your screen is off.',
     inviteTitle: 'Join a team',
-    inviteMessage: 'You have been invited to chase a balloon.',
+    inviteMessage: 'You are invited to chase',
     leavesCurrent: 'Joining takes you out of your current team.',
     errors: {
       incomplete: 'Enter all 6 characters of the pilot’s code.',
@@ -39,7 +39,6 @@ export const team = {
     message: 'Allow location for Crownline to share your position.',
   },
   members: {
-    title: 'Members',
     slots: '{used} of {limit} slots in use',
     addSlots: 'Add slots',
     pilot: 'Pilot',
@@ -47,7 +46,6 @@ export const team = {
     you: 'You',
     noPosition: 'No position yet',
     unseen: 'No signal',
-    talking: 'Talking',
     remove: 'Remove {name}',
     removeTitle: 'Remove {name}?',
     removeMessage: 'They stop seeing the team and cannot join it again.',
@@ -70,6 +68,7 @@ export const team = {
   talk: {
     label: 'Hold to talk',
     toggleHint: 'With a screen reader, double-tap to start and again to stop.',
+    hint: 'The whole team hears you',
     caption: 'Talk',
     onAir: 'On air',
     transmitting: 'You are talking',
@@ -116,7 +115,6 @@ export const team = {
     withdraw: 'Withdraw landing field',
     openInMaps: 'Open in maps',
     openTarget: 'Open in maps: {target}',
-    directions: 'Maps',
     share: 'Share my position',
     shareHint: 'Without mobile data, send your coordinates by text message.',
     sharedText: 'Balloon at {coordinates} ({time})',
@@ -130,7 +128,7 @@ export const team = {
   map: {
     label: 'Map of the team',
     marker: '{name}, position {age}',
-    showAll: 'Show the balloon and you',
+    showAll: 'Show the whole team',
     noTeam: 'No balloon to follow yet',
     noTeamMessage: 'Ask the pilot for the team code.',
     joinAction: 'Join a team',

@@ -1,11 +1,11 @@
-import { err, ok, okAsync, type Result, ResultAsync } from 'neverthrow';
+import { err, errAsync, ok, okAsync, type Result, ResultAsync } from 'neverthrow';
 
 import { type AppError, createAppError } from '@/core/errors/app-error';
 import type { Clock } from '@/core/platform/clock';
 import { createObservable } from '@/core/platform/emitter';
 import type { StoredValue } from '@/core/storage/stored-value';
 
-import type { Team } from './team';
+import { type Team, TEAM_CODE_LENGTH } from './team';
 import type { ConnectionEvent, TeamConnection } from './team-connection';
 import type { TeamRepository } from './team-repository';
 import {
@@ -121,7 +121,9 @@ export function createTeamMembership(dependencies: Dependencies) {
     create: (): ResultAsync<void, AppError> => repository.create().map(adoptTeam),
     /** A refusal has the server's error code, such as `team_full`. */
     join: (code: string): ResultAsync<void, AppError> =>
-      repository.sendPendingDeparture().andThen(() => new ResultAsync(requestJoin(code))),
+      code.length === TEAM_CODE_LENGTH
+        ? repository.sendPendingDeparture().andThen(() => new ResultAsync(requestJoin(code)))
+        : errAsync(createAppError('invalidInput', `code has ${code.length} characters`)),
     /** Picks up a team that the account has joined on another phone or before a reinstall. */
     restoreFromServer: (): ResultAsync<void, AppError> =>
       getSession()

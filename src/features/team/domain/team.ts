@@ -4,6 +4,8 @@ import { latLonSchema } from '@/core/geo/coordinates-schema';
 import { ROLES } from '@/features/account/domain/user';
 
 export const TEAM_CODE_LENGTH = 6;
+/** The limit with the add-on. */
+export const MAX_SLOT_COUNT = 8;
 const MEMBER_TIMEOUT_MS = 60_000;
 
 export const teamSchema = z.object({

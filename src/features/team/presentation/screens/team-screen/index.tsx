@@ -1,13 +1,9 @@
-import Users from 'lucide-react-native/icons/users';
-
-import { EmptyState } from '@/core/components/empty-state';
-import { Screen } from '@/core/components/screen';
-import { t } from '@/core/i18n/translate';
+import { useTeamRestore, useTeamRole } from '../../team-context';
+import { ActiveTeam } from './_active-team';
+import { NoTeam } from './_no-team';
 
 export function TeamScreen() {
-  return (
-    <Screen isTab title={t('common.tabs.team')}>
-      <EmptyState icon={Users} title={t('team.empty.title')} message={t('team.empty.message')} />
-    </Screen>
-  );
+  const role = useTeamRole();
+  useTeamRestore();
+  return role === null ? <NoTeam /> : <ActiveTeam role={role} />;
 }
