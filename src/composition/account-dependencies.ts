@@ -10,6 +10,7 @@ import { createRecordingFeature } from './features/recording';
 import { createSettingsFeature } from './features/settings';
 import { createSubscriptionFeature } from './features/subscription';
 import { createSyncFeature } from './features/sync';
+import { createTeamFeature } from './features/team';
 import { createTerrainFeature } from './features/terrain';
 import { createTrafficFeature } from './features/traffic';
 import { createWarningsFeature } from './features/warnings';
@@ -43,6 +44,8 @@ export function createAccountDependencies(resources: AccountResources) {
   traffic.followRecorder(recording.recorder);
   const prediction = createPredictionFeature(context);
   const logbook = createLogbookFeature(context, { flight, balloons });
+  // Before the warnings, so that the microphone is released when a serious one sounds.
+  const team = createTeamFeature(context, { recording });
   const warnings = createWarningsFeature(context, { settings, recording });
 
   return {
@@ -61,6 +64,7 @@ export function createAccountDependencies(resources: AccountResources) {
     traffic,
     offline,
     recording,
+    team,
     warnings,
     logbook,
   };

@@ -9,6 +9,7 @@ import { RecordingContext } from '@/features/recording/presentation/recording-co
 import { SettingsContext } from '@/features/settings/presentation/settings-context';
 import { SubscriptionContext } from '@/features/subscription/presentation/subscription-context';
 import { SyncContext } from '@/features/sync/presentation/sync-context';
+import { TeamContext } from '@/features/team/presentation/team-context';
 import { TerrainContext } from '@/features/terrain/presentation/terrain-context';
 import { TrafficContext } from '@/features/traffic/presentation/traffic-context';
 import { WarningsContext } from '@/features/warnings/presentation/warnings-context';
@@ -40,6 +41,7 @@ export function AccountProviders({ account, children }: AccountProvidersProps) {
     <TrafficContext key="traffic" value={account.traffic} />,
     <OfflineContext key="offline" value={account.offline} />,
     <RecordingContext key="recording" value={account.recording} />,
+    <TeamContext key="team" value={account.team} />,
     <WarningsContext key="warnings" value={account.warnings} />,
   ];
   return providers.reduceRight((inner, provider) => cloneElement(provider, {}, inner), children);

@@ -134,7 +134,12 @@ export const team = {
     joinAction: 'Join a team',
     waiting: 'Waiting for the balloon’s position',
     signalLost: 'Signal lost',
-    phases: { idle: 'On the ground', armed: 'Getting ready', airborne: 'Airborne', landed: 'Landed' },
+    phases: {
+      idle: 'On the ground',
+      armed: 'Getting ready',
+      airborne: 'Airborne',
+      landed: 'Landed',
+    },
     fields: {
       distance: { label: 'Distance', name: 'Distance to the balloon' },
       bearing: { label: 'Bearing', name: 'Bearing to the balloon' },

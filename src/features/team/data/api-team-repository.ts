@@ -15,7 +15,8 @@ export function createApiTeamRepository(
   let departedTeamId = storedDeparture.get();
   let runningDeparture: ResultAsync<void, AppError> | null = null;
 
-  const fetchCurrent = () => api.request('get', '/teams/current', {}).map(({ team }) => team ?? null);
+  const fetchCurrent = () =>
+    api.request('get', '/teams/current', {}).map(({ team }) => team ?? null);
 
   /** The account may have joined another team on another phone since, and must stay in that one. */
   function sendPendingDeparture(): ResultAsync<void, AppError> {

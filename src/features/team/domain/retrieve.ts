@@ -13,7 +13,8 @@ export interface RetrieveTarget {
 export function findCurrentLanding(session: TeamSession): Notice | null {
   const { landing } = session;
   const position = findPilot(session)?.position;
-  const hasLiftedOff = position?.phase === 'airborne' && position.fixAtMs > (landing?.sentAtMs ?? 0);
+  const hasLiftedOff =
+    position?.phase === 'airborne' && position.fixAtMs > (landing?.sentAtMs ?? 0);
   return hasLiftedOff ? null : landing;
 }
 

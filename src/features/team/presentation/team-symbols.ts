@@ -40,7 +40,11 @@ export const TARGET_SYMBOLS: Readonly<Record<RetrieveTarget['kind'], TeamSymbol>
 };
 
 /** The same on the map and in lists. `memberIndex` is the index in the team, the pilot being 0. */
-export function getMemberSymbol(role: Member['role'], memberIndex: number, isStale: boolean): TeamSymbol {
+export function getMemberSymbol(
+  role: Member['role'],
+  memberIndex: number,
+  isStale: boolean
+): TeamSymbol {
   const crewColor = CREW_COLORS.at((memberIndex - 1) % CREW_COLORS.length) ?? hues.orange;
   const symbol = role === 'pilot' ? BALLOON_SYMBOL : { icon: Car, color: crewColor };
   return isStale ? { ...symbol, color: hues.slate } : symbol;

@@ -36,7 +36,8 @@ export function useTalkStatus(): TalkStatus | null {
   if (transmitter.status === 'transmitting') {
     return { icon: AudioLines, label: t('team.talk.transmitting') };
   }
-  if (speakerName) return { icon: AudioLines, label: t('team.talk.speaking', { name: speakerName }) };
+  if (speakerName)
+    return { icon: AudioLines, label: t('team.talk.speaking', { name: speakerName }) };
   if (permission !== 'denied') return null;
   const onPress = () => void links.openSystemSettings().orTee(showFailure);
   return { icon: MicOff, label: t('team.talk.denied'), onPress };

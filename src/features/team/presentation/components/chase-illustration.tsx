@@ -15,7 +15,8 @@ const HEIGHT = 132;
 /** On a shorter screen the drawing gives way to the form and its keyboard. */
 const MIN_WINDOW_HEIGHT = 700;
 
-const ROADS = 'M-170 112H70C110 112 120 104 160 104S230 118 262 100L330 60H500M96 -10L120 140M500 128H300L262 100';
+const ROADS =
+  'M-170 112H70C110 112 120 104 160 104S230 118 262 100L330 60H500M96 -10L120 140M500 128H300L262 100';
 const RIVER = 'M-170 20C-60 0 0 40 30 20S70 -6 90 -10';
 const FIELDS = 'M236 34l62 -12l14 38l-56 26zM14 58l62 -6l8 46l-74 2zM128 6l70 -10l6 24l-70 12z';
 
@@ -25,7 +26,12 @@ function Drawing() {
   const line = { fill: 'none', strokeLinecap: 'round' } as const;
   return (
     <View aria-hidden style={styles.drawing}>
-      <Svg style={styles.background} width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg
+        style={styles.background}
+        width="100%"
+        height={HEIGHT}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      >
         <Path d={FIELDS} fill={hues.green} opacity={0.16} />
         <Path d={RIVER} {...line} stroke={hues.blue} strokeWidth={8} opacity={0.16} />
         <Path d={ROADS} {...line} stroke={colors.surface} strokeWidth={7} />

@@ -23,7 +23,7 @@ export function TeamMapControls({ onOpenMessages }: { readonly onOpenMessages?: 
       {hasTeam && (
         <>
           <TalkStatusPill />
-          <Row gap="md" align="flex-end" style={styles.passThrough}>
+          <Row gap="md" style={styles.passThrough}>
             <TalkButton />
             {onOpenMessages && (
               <FlightButton

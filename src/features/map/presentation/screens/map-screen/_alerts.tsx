@@ -8,6 +8,7 @@ import { t } from '@/core/i18n/translate';
 import { HazardPills } from '@/features/hazards/presentation/components/hazard-pills';
 import { RecordingPills } from '@/features/recording/presentation/components/recording-pills';
 import { useRecording } from '@/features/recording/presentation/recording-context';
+import { NoticeBanner } from '@/features/team/presentation/components/notice-banner';
 import { TrafficPill } from '@/features/traffic/presentation/components/traffic-status';
 import { WarningBanner } from '@/features/warnings/presentation/components/warning-banner';
 import { QnhFallbackPill } from '@/features/weather/presentation/components/qnh-field';
@@ -19,6 +20,7 @@ export function Alerts({ showsStatus }: { readonly showsStatus: boolean }) {
   return (
     <>
       <ActiveWarning />
+      {showsStatus && !hasWarning && <NoticeBanner />}
       {showsStatus && !hasWarning && (
         <Row wrap gap="xs" style={styles.pills}>
           <RecordingPills />

@@ -10,20 +10,21 @@ import { t } from '@/core/i18n/translate';
 import type { MapCameraControl } from './_use-map-camera';
 
 interface CameraControlsProps {
-  readonly camera: MapCameraControl;
+  readonly camera: Pick<MapCameraControl, 'isFollowing' | 'startFollowing' | 'zoomTo'>;
   readonly zoom: number;
+  readonly followLabel?: string;
 }
 
 /** Buttons for what pinching and dragging do, since gloves can do neither well. */
-export function CameraControls({ camera, zoom }: CameraControlsProps) {
+export function CameraControls({
+  camera,
+  zoom,
+  followLabel = t('map.recentre'),
+}: CameraControlsProps) {
   return (
     <Row gap="md" align="flex-end" style={styles.passThrough}>
       {!camera.isFollowing && (
-        <FlightButton
-          icon={LocateFixed}
-          label={t('map.recentre')}
-          onPress={camera.startFollowing}
-        />
+        <FlightButton icon={LocateFixed} label={followLabel} onPress={camera.startFollowing} />
       )}
       <Column gap="md" style={styles.passThrough}>
         <FlightButton icon={Plus} label={t('map.zoomIn')} onPress={() => camera.zoomTo(zoom + 1)} />

@@ -7,6 +7,7 @@ import { useHazardLayers } from '@/features/hazards/presentation/layers/use-haza
 import { useAreaHitTest } from '@/features/hazards/presentation/use-area-hit-test';
 import { useRecording } from '@/features/recording/presentation/recording-context';
 import { useSetting } from '@/features/settings/presentation/settings-context';
+import { useMembersLayer } from '@/features/team/presentation/map/use-team-layers';
 import { useTrafficLayer } from '@/features/traffic/presentation/use-traffic';
 import { useWaypointLayer } from '@/features/waypoints/presentation/waypoint-layer';
 
@@ -52,6 +53,7 @@ export function FlightMap(props: FlightMapProps) {
     ...useLiveTrackLayers(),
     useWaypointLayer(openWaypoint),
     useTrafficLayer(props.viewport, () => props.onOpenSheet({ type: 'traffic' })),
+    useMembersLayer(),
     useOwnPositionLayer(),
   ];
   return (

@@ -1,6 +1,8 @@
 import type { LatLon } from '@/core/geo/coordinates';
 import { AirspaceSheet } from '@/features/hazards/presentation/components/airspace-sheet';
 import { ArmingSheet } from '@/features/recording/presentation/components/arming-sheet';
+import { LandHereButton } from '@/features/team/presentation/components/land-here-button';
+import { MessagesSheet } from '@/features/team/presentation/components/messages-sheet';
 import { TrafficSheet } from '@/features/traffic/presentation/components/traffic-sheet';
 import { WaypointSheet } from '@/features/waypoints/presentation/components/waypoint-sheet';
 
@@ -9,6 +11,7 @@ import { LayersSheet } from './_layers-sheet';
 export type MapSheet =
   | { readonly type: 'arming' }
   | { readonly type: 'layers' }
+  | { readonly type: 'messages' }
   | { readonly type: 'traffic' }
   | { readonly type: 'airspace'; readonly position: LatLon }
   | { readonly type: 'waypoint'; readonly waypointId: string };
@@ -25,11 +28,20 @@ export function MapSheets({ sheet, topInset, onClose }: MapSheetsProps) {
     case 'arming':
       return <ArmingSheet onClose={onClose} />;
     case 'waypoint':
-      return <WaypointSheet waypointId={sheet.waypointId} topInset={topInset} onClose={onClose} />;
+      return (
+        <WaypointSheet
+          waypointId={sheet.waypointId}
+          renderExtras={(waypoint) => <LandHereButton waypoint={waypoint} />}
+          topInset={topInset}
+          onClose={onClose}
+        />
+      );
     case 'airspace':
       return <AirspaceSheet position={sheet.position} topInset={topInset} onClose={onClose} />;
     case 'traffic':
       return <TrafficSheet topInset={topInset} onClose={onClose} />;
+    case 'messages':
+      return <MessagesSheet topInset={topInset} onClose={onClose} />;
     case 'layers':
       return <LayersSheet topInset={topInset} onClose={onClose} />;
   }

@@ -13,6 +13,10 @@ const WORLD_CAMERA: MapCamera = { center: { lat: 47, lon: 8 }, zoom: MIN_ZOOM };
 /** Smaller movements are GPS noise, and following them would keep the map trembling. */
 const MIN_FOLLOW_DISTANCE_M = 5;
 
+export function clampZoom(zoom: number): number {
+  return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, Math.round(zoom)));
+}
+
 /** Follows the own position until the user drags the map. */
 export function useMapCamera() {
   const { store } = useRecordingFeature();
@@ -45,10 +49,7 @@ export function useMapCamera() {
     isFollowing,
     startFollowing: () => setIsFollowing(true),
     stopFollowing: () => setIsFollowing(false),
-    zoomTo: (zoom: number) =>
-      mapRef.current?.moveCamera({
-        zoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, Math.round(zoom))),
-      }),
+    zoomTo: (zoom: number) => mapRef.current?.moveCamera({ zoom: clampZoom(zoom) }),
   };
 }
 

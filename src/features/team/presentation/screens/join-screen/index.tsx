@@ -25,7 +25,10 @@ export function JoinScreen() {
   return (
     <Screen title={t('team.join.inviteTitle')}>
       <SessionExpiredNotice />
-      <ChaseIllustration title={t('team.join.inviteMessage')} message={t('team.start.crewMessage')} />
+      <ChaseIllustration
+        title={t('team.join.inviteMessage')}
+        message={t('team.start.crewMessage')}
+      />
       {role === 'crew' && <Notice tone="caution" message={t('team.join.leavesCurrent')} />}
       {role === 'pilot' ? (
         <Notice tone="caution" message={t('team.join.errors.already_in_team')} />

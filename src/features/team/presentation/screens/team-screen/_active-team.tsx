@@ -49,7 +49,11 @@ export function ActiveTeam({ role }: { readonly role: Role }) {
             />
           )}
         </Row>
-        {messages.isOpen ? <MessagesSheet onClose={messages.close} /> : <MembersSheet role={role} />}
+        {messages.isOpen ? (
+          <MessagesSheet onClose={messages.close} />
+        ) : (
+          <MembersSheet role={role} />
+        )}
       </View>
       <TalkBar onToggleMessages={messages.isOpen ? messages.close : messages.open} />
     </Column>

@@ -35,7 +35,9 @@ export function MemberRow({ member, index, nowMs, onRemove }: MemberRowProps) {
   const details = [
     t(`team.members.${member.role}`),
     isOwn ? t('team.members.you') : formatAge(nowMs - member.lastSeenAtMs),
-    isUnseen ? t('team.members.unseen') : !isOwn && !member.position && t('team.members.noPosition'),
+    isUnseen
+      ? t('team.members.unseen')
+      : !isOwn && !member.position && t('team.members.noPosition'),
   ];
 
   return (

@@ -16,7 +16,10 @@ import { useDistanceText } from './_use-distance-text';
 function TargetRow({ target }: { readonly target: RetrieveTarget }) {
   const { openInMaps } = useRetrieveActions();
   const name = t(`team.retrieve.targets.${target.kind}`);
-  const details = [useDistanceText(target.position), formatAge(useNowMs(SECOND_MS) - target.timeMs)];
+  const details = [
+    useDistanceText(target.position),
+    formatAge(useNowMs(SECOND_MS) - target.timeMs),
+  ];
   return (
     <ListRow
       icon={TARGET_SYMBOLS[target.kind].icon}

@@ -40,7 +40,11 @@ export function TalkBar({ onToggleMessages }: { readonly onToggleMessages: () =>
           </Touchable>
         )}
       </Column>
-      <FlightButton icon={MessageSquare} label={t('team.messages.title')} onPress={onToggleMessages} />
+      <FlightButton
+        icon={MessageSquare}
+        label={t('team.messages.title')}
+        onPress={onToggleMessages}
+      />
     </Row>
   );
 }
