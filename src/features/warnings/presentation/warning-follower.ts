@@ -19,7 +19,7 @@ export interface WarningUpdate {
  */
 export function createWarningFollower(
   announce: AnnounceWarning,
-  notifications: NotificationService
+  notifications: Pick<NotificationService, 'cancel'>
 ): (update: WarningUpdate) => void {
   const announcedAtMsById = new Map<string, number>();
 
