@@ -9,6 +9,12 @@ async function parseBody({ data, headers }: InternalAxiosRequestConfig): Promise
   return new Response(data, { headers: { 'Content-Type': contentType } }).formData();
 }
 
+function encodeBody(data: unknown, { responseType }: InternalAxiosRequestConfig) {
+  if (data instanceof Uint8Array) return data.slice().buffer;
+  const text = JSON.stringify(data);
+  return responseType === 'arraybuffer' ? new Uint8Array(Buffer.from(text)).buffer : text;
+}
+
 /** Connects axios to `api`. Losing the connection also loses the responses still under way. */
 export function createFakeHttpAdapter(api: FakeApi, isConnected: () => boolean): AxiosAdapter {
   return async (config) => {
@@ -24,7 +30,7 @@ export function createFakeHttpAdapter(api: FakeApi, isConnected: () => boolean):
     if (outcome === 'timeout') throw new AxiosError('Timeout', AxiosError.ETIMEDOUT, config);
 
     const { status, data, headers = {} } = outcome;
-    const content = data instanceof Uint8Array ? data.slice().buffer : JSON.stringify(data);
+    const content = encodeBody(data, config);
     const response = { status, statusText: '', data: content, headers, config };
     if (status >= 400) throw new AxiosError(`Status ${status}`, undefined, config, null, response);
     return response;
