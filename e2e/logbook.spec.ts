@@ -1,0 +1,96 @@
+import { createSampleFiles } from '../dev/samples/sample-flights';
+import { expect, test } from './support/fixtures';
+import { armRecording, land, openTab, takeOff } from './support/flying';
+import { importFiles, openNewestFlight, pressInSheet } from './support/logbook';
+
+const formatLocalTime = (time: string | undefined) =>
+  new Date(time ?? NaN).toLocaleTimeString('en-GB', {
+    timeZone: 'Europe/Berlin',
+    timeStyle: 'short',
+  });
+
+test('acceptance 07: a saved flight exports as GPX with its point count and times', async ({
+  openClient,
+}) => {
+  const client = await openClient();
+  const { page, simulator } = client;
+  await armRecording(client);
+  await takeOff(client);
+  await land(client);
+  await openTab(client, 'Flights');
+  await openNewestFlight(page);
+
+  await page.getByRole('button', { name: 'Export flight' }).click();
+  const shownCount = parseInt(await page.getByText(/^\d+ points/).innerText());
+  await page.getByRole('button', { name: /^GPX/ }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  const [file] = (await simulator.getOutputs()).sharedFiles;
+  const times = await page.evaluate(
+    (text) =>
+      [...new DOMParser().parseFromString(text, 'text/xml').querySelectorAll('trkpt > time')].map(
+        (element) => element.textContent
+      ),
+    Buffer.from(file?.base64 ?? '', 'base64').toString()
+  );
+  expect(shownCount).toBeGreaterThan(160);
+  expect(times).toHaveLength(shownCount);
+  await expect(
+    page.getByText(`${formatLocalTime(times[0])} – ${formatLocalTime(times.at(-1))}`)
+  ).toBeVisible();
+});
+
+test('an import reports a duplicate and a damaged file, and keeps the rest', async ({
+  openClient,
+}) => {
+  const client = await openClient({ path: '/flights/import' });
+  const { page } = client;
+  const files = createSampleFiles(2, Date.now());
+
+  await importFiles(client, [{ name: 'cut.gpx', text: '<gpx><trk>' }, ...files, ...files.slice(1)]);
+
+  await expect(page.getByText('This file is damaged or cut off at line 1.')).toBeVisible();
+  await expect(page.getByText(/^Already in your logbook/)).toHaveCount(1);
+  await client.reload('/flights');
+  await expect(page.getByTestId('flight-row')).toHaveCount(2);
+});
+
+test('an entry and the opening balance add up in the header', async ({ openClient }) => {
+  const { page } = await openClient({ path: '/flights' });
+  const fillField = (name: string, value: string) =>
+    page.getByRole('textbox', { name, exact: true }).fill(value);
+
+  await page.getByRole('button', { name: /^Opening balance/ }).click();
+  await fillField('Hours flown', '400');
+  await fillField('Flights', '350');
+  await fillField('Landings', '360');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: /^Add an entry/ }).click();
+  await fillField('Date', '20.6.2024');
+  await fillField('Takeoff time', '0630');
+  await fillField('Hours flown', '1');
+  await fillField('Minutes', '15');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('heading', { name: 'June 2024' })).toBeVisible();
+  await expect(page.getByLabel('Hours: 401:15')).toBeVisible();
+});
+
+test('a flight is split in two, and deleting one part asks first', async ({ openClient }) => {
+  const client = await openClient({ path: '/flights/import' });
+  const { page } = client;
+  await importFiles(client, createSampleFiles(1, Date.now()));
+  await client.reload('/flights');
+  await openNewestFlight(page);
+
+  await pressInSheet(page, /^Correct times/);
+  await page.getByRole('radio', { name: 'Split' }).click();
+  await page.getByRole('button', { name: 'Split into two flights' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Split' }).click();
+  await expect(page.getByLabel('Duration: 0:26 h')).toBeVisible();
+  await pressInSheet(page, 'Delete flight');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(page.getByTestId('flight-row')).toHaveCount(1);
+  await expect(page.getByTestId('flight-row')).toContainText('26 min');
+});

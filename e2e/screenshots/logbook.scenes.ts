@@ -1,0 +1,143 @@
+import type { Page } from '@playwright/test';
+
+import { createSampleFiles } from '../../dev/samples/sample-flights';
+import { importFiles, openNewestFlight, pressInSheet } from '../support/logbook';
+import { expect, scene } from './scene';
+
+const clickButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+const fillField = (page: Page, name: string, value: string) =>
+  page.getByRole('textbox', { name, exact: true }).fill(value);
+
+/** Drags the sheet by its title to the top of the screen. */
+async function raiseSheet(page: Page, title: RegExp): Promise<void> {
+  await page.getByRole('heading', { name: title }).hover();
+  await page.mouse.down();
+  await page.mouse.move(150, 5, { steps: 8 });
+  await page.mouse.up();
+}
+
+const scrollTo = (page: Page, heading: string) =>
+  page.getByRole('heading', { name: heading }).evaluate((element) => element.scrollIntoView());
+
+scene('logbook: a new logbook', async ({ openClient, capture }) => {
+  const client = await openClient({ path: '/flights' });
+  const { page } = client;
+  await expect(page.getByText('No flights yet')).toBeVisible();
+  await capture('logbook-empty');
+
+  await clickButton(page, /^Opening balance/);
+  await fillField(page, 'Hours flown', '412');
+  await fillField(page, 'Flights', '356');
+  await fillField(page, 'Landings', '401');
+  await capture('logbook-opening-balance');
+  await clickButton(page, 'Save');
+
+  await clickButton(page, /^Add an entry/);
+  await clickButton(page, 'Save');
+  await capture('logbook-entry-invalid');
+  await fillField(page, 'Takeoff time', '06:40');
+  await fillField(page, 'Hours flown', '1');
+  await fillField(page, 'Launch site', 'Weilheim');
+  await clickButton(page, 'Save');
+  await openNewestFlight(page);
+  await capture('logbook-entry-without-track');
+
+  await client.reload('/flights/missing');
+  await capture('logbook-flight-not-found');
+});
+
+scene('logbook: years of flights', async ({ openClient, capture }) => {
+  const client = await openClient({ path: '/flights/import' });
+  const { page } = client;
+  await capture('logbook-import');
+  const files = createSampleFiles(12, Date.now());
+  await importFiles(client, [
+    { name: 'waypoints.gpx', text: '<gpx><wpt lat="47" lon="11"/></gpx>' },
+    ...files.slice(0, 1),
+    ...files,
+  ]);
+  await capture('logbook-import-finished');
+
+  await client.reload('/flights');
+  await openNewestFlight(page);
+  await clickButton(page, 'Edit entry');
+  await fillField(page, 'Launch site', 'Weilheim');
+  await fillField(page, 'Landing site', 'Seeshaupt');
+  await fillField(page, 'Notes', 'Fog in the valleys, and a stand-up landing beside the lane.');
+  await clickButton(page, /^Flight type/);
+  await page.getByRole('radio', { name: 'Training flight' }).click();
+  await capture('logbook-entry-edit');
+  await clickButton(page, 'Save');
+
+  await page.getByRole('img', { name: /^Altitude and terrain/ }).click();
+  await capture('logbook-flight');
+  await clickButton(page, 'Export flight');
+  await capture('logbook-export');
+  await clickButton(page, 'Cancel');
+  await raiseSheet(page, /^\w{3} \d+ \w{3} \d{4}$/);
+  await capture('logbook-flight-raised');
+  await scrollTo(page, 'Route');
+  await capture('logbook-flight-route');
+  await scrollTo(page, 'Logbook entry');
+  await capture('logbook-flight-entry');
+  await pressInSheet(page, /^Correct times/);
+  await page.getByRole('radio', { name: 'Landing' }).click();
+  await clickButton(page, '−1 min');
+  await capture('logbook-times');
+
+  await client.reload('/flights');
+  await capture('logbook-list');
+  await clickButton(page, 'Add to your logbook');
+  await capture('logbook-add');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Search and filter');
+  await capture('logbook-search');
+  await fillField(page, 'Search flights', 'Albuquerque');
+  await capture('logbook-search-empty');
+
+  await client.reload('/flights/statistics');
+  await capture('logbook-statistics');
+  await scrollTo(page, 'Personal bests');
+  await capture('logbook-personal-bests');
+  await client.reload('/flights/recency');
+  await capture('logbook-recency');
+});
+
+scene('logbook: flights that need attention', async ({ openClient, capture }) => {
+  const client = await openClient({ path: '/flights/import' });
+  const { page } = client;
+  const drive = createSampleFiles(1, Date.now()).map(({ name, text }) => ({
+    name,
+    text: text.replaceAll(/<ele>[\d.]+/g, '<ele>600'),
+  }));
+  await client.setOffline(true);
+  await importFiles(client, drive);
+  await client.reload('/flights');
+  await expect(page.getByText('Possible ground movement')).toBeVisible();
+  await capture('logbook-ground-movement');
+
+  await pressInSheet(page, 'Keep as flight');
+  await page.route('**/flights/*', (route) =>
+    route.request().method() === 'PUT'
+      ? route.fulfill({ status: 422, headers: { 'access-control-allow-origin': '*' }, json: {} })
+      : route.fallback()
+  );
+  await client.setOffline(false);
+  await expect(page.getByText('Failed')).toBeVisible({ timeout: 60_000 });
+  await capture('logbook-sync-failed');
+});
+
+scene('logbook: a track that has not downloaded', async ({ openClient, capture }) => {
+  const first = await openClient({ path: '/flights/import' });
+  const { page } = await openClient({ account: first.account, path: '/flights' });
+  await page.route('**/files/*', (route) => route.abort());
+  await importFiles(first, createSampleFiles(1, Date.now()));
+  await first.reload('/flights');
+  await expect(first.page.getByText('Synced')).toBeVisible();
+  await page.reload();
+  await openNewestFlight(page);
+  await expect(page.getByText('The track is not on this phone yet')).toBeVisible();
+  await capture('logbook-track-missing');
+});
