@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { InputProvider } from '@/features/recording/domain/recorder-types';
 import { createApiWeatherRepository } from '@/features/weather/data/api-weather-repository';
+import { createSharedBriefingPrinter } from '@/features/weather/data/shared-briefing-printer';
 import { WEATHER_MODEL_IDS } from '@/features/weather/domain/forecast/forecast';
 import { listAutomaticQnhSources } from '@/features/weather/domain/qnh/qnh-sources';
 import {
@@ -15,7 +16,7 @@ import type { QnhFeature } from './qnh';
 
 /** Keeps the local forecast and the automatic QNH current, with or without a screen mounted. */
 export function createWeatherFeature(
-  { platform, api, createStoredValue, addCleanup }: AccountContext,
+  { platform, api, directory, createStoredValue, addCleanup }: AccountContext,
   { qnh }: { readonly qnh: QnhFeature }
 ) {
   const selectionStore = createWeatherSelectionStore(
@@ -41,7 +42,8 @@ export function createWeatherFeature(
   addCleanup(platform.appState.subscribe((isForeground) => isForeground && retry()));
 
   const inputProvider: InputProvider = () => ({ forecastWind: localStore.getState().windProfile });
-  return { repository, selectionStore, localStore, inputProvider };
+  const briefingPrinter = createSharedBriefingPrinter(platform, `${directory}/briefing`);
+  return { repository, selectionStore, localStore, briefingPrinter, inputProvider };
 }
 
 export type WeatherFeature = ReturnType<typeof createWeatherFeature>;

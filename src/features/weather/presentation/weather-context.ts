@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import { createRequiredContext } from '@/core/context/create-required-context';
 
+import type { BriefingPrinter } from '../domain/briefing-printer';
 import type { Forecast } from '../domain/forecast/forecast';
 import type { WeatherRepository } from '../domain/weather-repository';
 import type { WindProfile } from '../domain/wind/wind';
@@ -15,6 +16,7 @@ export const [WeatherContext, useWeatherFeature] = createRequiredContext<{
   readonly repository: WeatherRepository;
   readonly selectionStore: WeatherSelectionStore;
   readonly localStore: LocalWeatherStore;
+  readonly briefingPrinter: BriefingPrinter;
 }>('WeatherContext');
 
 /** Reads the model, place and hour that are chosen on the Weather tab. */

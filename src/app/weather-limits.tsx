@@ -1,0 +1,1 @@
+export { WeatherLimitsScreen as default } from '@/features/weather/presentation/screens/weather-limits-screen';

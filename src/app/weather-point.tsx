@@ -1,0 +1,1 @@
+export { WeatherPointScreen as default } from '@/features/weather/presentation/screens/weather-point-screen';
