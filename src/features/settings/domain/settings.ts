@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { getRegionalUnits } from '@/core/units/regional-units';
 import { unitPreferencesSchema } from '@/core/units/units';
 
+import { DEFAULT_WEATHER_LIMITS, weatherLimitsSchema } from './weather-limits';
+
 export const MAX_DATA_FIELD_COUNT = 8;
 
 export const DATA_FIELD_IDS = [
@@ -38,6 +40,7 @@ export const settingsSchema = z.object({
   openingBalance: z
     .object({ flightCount: z.number(), durationMs: z.number(), landingCount: z.number() })
     .nullable(),
+  weatherLimits: weatherLimitsSchema,
   baseLayer: z.enum(['street', 'topographic', 'chart']),
   /** Hiding a layer from the map does not silence its warnings. */
   showAirspaces: z.boolean(),
@@ -77,6 +80,7 @@ export function createDefaultSettings(regionCode: string | null): Settings {
     trackColor: 'altitude',
     recencyRule: regionCode === 'US' ? 'faa' : 'easa',
     openingBalance: null,
+    weatherLimits: DEFAULT_WEATHER_LIMITS,
     baseLayer: 'street',
     showAirspaces: true,
     showObstacles: true,
