@@ -94,3 +94,17 @@ test('a flight is split in two, and deleting one part asks first', async ({ open
   await expect(page.getByTestId('flight-row')).toHaveCount(1);
   await expect(page.getByTestId('flight-row')).toContainText('26 min');
 });
+
+test('after the trial, a flight stays readable and exporting it opens the paywall', async ({
+  openClient,
+}) => {
+  const client = await openClient({ path: '/flights/import', entitlement: 'none' });
+  const { page } = client;
+  await importFiles(client, createSampleFiles(1, Date.now()));
+  await client.reload('/flights');
+  await openNewestFlight(page);
+
+  await page.getByRole('button', { name: 'Export flight' }).click();
+
+  await expect(page).toHaveURL(/\/paywall/);
+});

@@ -18,8 +18,17 @@ async function raiseSheet(page: Page, title: RegExp): Promise<void> {
   await page.mouse.up();
 }
 
+/** Scrolls only the nearest scrolling ancestor, as a finger does. */
 const scrollTo = (page: Page, heading: string) =>
-  page.getByRole('heading', { name: heading }).evaluate((element) => element.scrollIntoView());
+  page.getByRole('heading', { name: heading }).evaluate((element) => {
+    let scroller = element.parentElement;
+    while (scroller && getComputedStyle(scroller).overflowY !== 'auto')
+      scroller = scroller.parentElement;
+    scroller?.scrollBy(
+      0,
+      element.getBoundingClientRect().top - scroller.getBoundingClientRect().top
+    );
+  });
 
 scene('logbook: a new logbook', async ({ openClient, capture }) => {
   const client = await openClient({ path: '/flights' });
@@ -71,8 +80,12 @@ scene('logbook: years of flights', async ({ openClient, capture }) => {
   await capture('logbook-entry-edit');
   await clickButton(page, 'Save');
 
-  await page.getByRole('img', { name: /^Altitude and terrain/ }).click();
+  await client.reload();
   await capture('logbook-flight');
+  // A click on the locator would scroll the sheet's container, which no finger can.
+  const chartBox = await page.getByRole('img', { name: /^Altitude and terrain/ }).boundingBox();
+  await page.mouse.click(200, (chartBox?.y ?? 0) + 40);
+  await capture('logbook-flight-cursor');
   await clickButton(page, 'Export flight');
   await capture('logbook-export');
   await clickButton(page, 'Cancel');
@@ -94,7 +107,7 @@ scene('logbook: years of flights', async ({ openClient, capture }) => {
   await clickButton(page, 'Cancel');
   await clickButton(page, 'Search and filter');
   await capture('logbook-search');
-  await fillField(page, 'Search flights', 'Albuquerque');
+  await page.getByRole('searchbox').fill('Albuquerque');
   await capture('logbook-search-empty');
 
   await client.reload('/flights/statistics');
@@ -121,7 +134,11 @@ scene('logbook: flights that need attention', async ({ openClient, capture }) =>
   await pressInSheet(page, 'Keep as flight');
   await page.route('**/flights/*', (route) =>
     route.request().method() === 'PUT'
-      ? route.fulfill({ status: 422, headers: { 'access-control-allow-origin': '*' }, json: {} })
+      ? route.fulfill({
+          status: 422,
+          headers: { 'access-control-allow-origin': '*' },
+          json: { code: 'invalid_request', message: 'body is invalid' },
+        })
       : route.fallback()
   );
   await client.setOffline(false);

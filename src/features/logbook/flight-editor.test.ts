@@ -58,6 +58,12 @@ describe('splitting', () => {
     ]);
   });
 
+  test('shares the gas used by time', async () => {
+    await editor.split(saveTrack(app, POINTS, { gasUsedKg: 40 }), getTimeMs(150));
+
+    expect(listFlights(app)).toMatchObject([{ gasUsedKg: 10 }, { gasUsedKg: 30 }]);
+  });
+
   test('and merging again restores the track', async () => {
     const flight = saveTrack(app, POINTS);
     const expectedPoints = await loadTrack(app);

@@ -96,7 +96,7 @@ describe('totals', () => {
   });
 
   test('a deleted flight no longer counts', () => {
-    app.account.logbook.editor.remove(saveEntry(app, '2026-06-01T06:00'));
+    app.account.flight.repository.remove(saveEntry(app, '2026-06-01T06:00'));
 
     expect(getTotals(app)).toEqual(ZERO_TOTALS);
   });

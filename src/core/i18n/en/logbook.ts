@@ -6,6 +6,7 @@ export const logbook = {
   readFailed: 'Your logbook could not be read',
   links: { balloons: 'Balloons', load: 'Load calculator' },
   overviewMap: 'Map of your latest flights',
+  peakLegend: { altitude: 'Highest altitude', speed: 'Top speed' },
   landingOn: 'Landing on {date}',
   totals: { flights: 'Flights', hours: 'Hours', distance: 'Distance', landings: 'Landings' },
   search: {
@@ -75,6 +76,9 @@ export const logbook = {
     intermediateLanding: 'Intermediate landing',
     onGround: '{duration} on the ground',
     onBoard: 'On board',
+    gasUsed: 'Gas used',
+    gasEstimate: 'Estimated, with inflation',
+    loadSheet: 'Load sheet',
     passenger: 'Passenger {number}',
     entry: 'Logbook entry',
     edit: 'Edit entry',

@@ -3,7 +3,12 @@ import { err, ok, Result, type ResultAsync } from 'neverthrow';
 import { type AppError, createAppError } from '@/core/errors/app-error';
 import { HOUR_MS, MINUTE_MS } from '@/core/units/time-format';
 import type { BalloonRecords } from '@/features/balloons/domain/balloon-records';
-import type { Flight, FlightDetails, FlightRecord } from '@/features/flight/domain/flight';
+import {
+  computeFlightDurationMs,
+  type Flight,
+  type FlightDetails,
+  type FlightRecord,
+} from '@/features/flight/domain/flight';
 import type { FlightRepository } from '@/features/flight/domain/flight-repository';
 import type { TrackPoint } from '@/features/flight/domain/track-point';
 
@@ -24,15 +29,16 @@ export interface FlightEditor {
   findMergeCandidates(flight: FlightRecord): Result<FlightRecord[], AppError>;
   /** Keeps the id of `flight` and removes `other`. */
   merge(flight: FlightRecord, other: FlightRecord): FlightEdit;
-  /** Also removes the flight's load sheet, which holds passengers' names and weights. */
-  remove(id: string): Result<void, AppError>;
 }
 
 export function isLongEnough({ takeoffAtMs, landingAtMs }: TimeSpan): boolean {
   return landingAtMs - takeoffAtMs >= MIN_FLIGHT_DURATION_MS;
 }
 
-/** A split during an intermediate landing leaves the time on the ground out of both parts. */
+/**
+ * A split during an intermediate landing leaves the time on the ground out of both parts.
+ * The gas used is shared by time.
+ */
 export function planSplit(
   flight: Flight,
   points: readonly TrackPoint[],
@@ -41,10 +47,20 @@ export function planSplit(
   const stops = findGroundStops(selectFlownPoints(points, flight), flight.landingCount);
   const stop = stops.find((each) => each.landingAtMs <= splitAtMs && splitAtMs <= each.liftoffAtMs);
   const landingCount = 1 + stops.filter(({ liftoffAtMs }) => liftoffAtMs < splitAtMs).length;
+  const { gasUsedKg } = flight;
+  const firstGasKg =
+    gasUsedKg && (gasUsedKg * (splitAtMs - flight.takeoffAtMs)) / computeFlightDurationMs(flight);
   return [
-    { ...flight, landingAtMs: stop?.landingAtMs ?? splitAtMs, landingCount, landingSite: '' },
     {
       ...flight,
+      landingAtMs: stop?.landingAtMs ?? splitAtMs,
+      landingCount,
+      landingSite: '',
+      gasUsedKg: firstGasKg,
+    },
+    {
+      ...flight,
+      gasUsedKg: gasUsedKg && gasUsedKg - (firstGasKg ?? 0),
       takeoffAtMs: stop?.liftoffAtMs ?? splitAtMs,
       landingCount: Math.max(1, flight.landingCount - landingCount),
       launchSite: '',
@@ -61,6 +77,8 @@ function combineFlights(kept: Flight, other: Flight): FlightDetails {
     landingAtMs: Math.max(earlier.landingAtMs, later.landingAtMs),
     landingCount: earlier.landingCount + later.landingCount,
     isPossibleGroundMovement: kept.isPossibleGroundMovement && other.isPossibleGroundMovement,
+    gasUsedKg:
+      kept.gasUsedKg === undefined ? other.gasUsedKg : kept.gasUsedKg + (other.gasUsedKg ?? 0),
     balloonId: kept.balloonId ?? other.balloonId,
     launchSite: earlier.launchSite,
     landingSite: later.landingSite,
@@ -87,17 +105,12 @@ interface Dependencies {
 }
 
 export function createFlightEditor({ flights, loadSheets, createId }: Dependencies): FlightEditor {
-  const remove: FlightEditor['remove'] = (id) =>
-    flights.remove(id).andThen(() => loadSheets.remove(id));
-
   const adoptLoadSheet = (id: string, otherId: string) =>
     Result.combine([loadSheets.get(id), loadSheets.get(otherId)]).andThen(([sheet, otherSheet]) =>
       !sheet && otherSheet ? loadSheets.save(id, otherSheet.body) : ok()
     );
 
   return {
-    remove,
-
     correctTimes: ({ id, body }, span) =>
       checkDurations([span])
         .asyncAndThen(() => flights.loadTrack(id))
@@ -138,6 +151,6 @@ export function createFlightEditor({ flights, loadSheets, createId }: Dependenci
           flights.saveWithTrack(flight.id, combineFlights(flight.body, other.body), points)
         )
         .andThen(() => adoptLoadSheet(flight.id, other.id))
-        .andThen(() => remove(other.id)),
+        .andThen(() => flights.remove(other.id)),
   };
 }

@@ -53,6 +53,9 @@ export async function detectFileFlights(
   await forEachInSlices(fixes, (fix) =>
     points.push(createPoint(fix, detector.addFix(fix).flightState))
   );
+  // A speed takes two fixes, and a log that starts in the air must not start at a standstill.
+  const [first, second] = points;
+  if (first && second) points[0] = { ...first, speedMps: second.speedMps };
   const detected = detector.finish();
   if (isOwnExport) return [{ times: spanWholeTrack(points, detected), points }];
 

@@ -13,10 +13,10 @@ interface DeleteFlightDialogProps {
 }
 
 export function DeleteFlightDialog({ flight, onDeleted, onClose }: DeleteFlightDialogProps) {
-  const { editor } = useLogbookFeature();
+  const { flights } = useLogbookFeature();
   const { showSuccess, showFailure } = useToast();
   const deleteFlight = () =>
-    editor.remove(flight.id).match(() => {
+    flights.remove(flight.id).match(() => {
       showSuccess(t('logbook.deletion.done'));
       onDeleted?.();
     }, showFailure);

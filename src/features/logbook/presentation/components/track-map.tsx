@@ -49,7 +49,8 @@ export function TrackMap({
   return (
     <View
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      // A covered screen can report no height, which must not remount the map.
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
     >
       {height > 0 && (
         <BaseMap

@@ -29,7 +29,7 @@ export function EntrySections({ flight }: { readonly flight: FlightRecord }) {
 
   return (
     <>
-      <LoadSection flightId={id} />
+      <LoadSection flight={flight} />
       <Section title={t('logbook.detail.entry')} accessory={<SyncBadge state={syncState} />}>
         <RowGroup>
           {details.map(([field, value]) => (

@@ -1,14 +1,16 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Scan from 'lucide-react-native/icons/scan';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { BackButton } from '@/core/components/back-button';
 import { BalloonIcon } from '@/core/components/balloon-icon';
+import { GlassPanel } from '@/core/components/glass-panel';
 import { IconButton } from '@/core/components/icon-button';
 import type { LatLon } from '@/core/geo/coordinates';
 import { t } from '@/core/i18n/translate';
 import type { MapLayer, MapLine, MapMarker } from '@/core/platform/map/map-scene';
-import { fixedColors, hues } from '@/core/theme/tokens';
+import { fixedColors, hues, sizes, spacing } from '@/core/theme/tokens';
 import type { TrackPoint } from '@/features/flight/domain/track-point';
 import { createTrackLine, type TrackScale } from '@/features/flight/presentation/track-line';
 
@@ -17,6 +19,7 @@ import { ScaleLegend } from '../../components/scale-legend';
 import { TrackMap } from '../../components/track-map';
 
 const MAX_DRAWN_POINT_COUNT = 1500;
+const MAX_LEGEND_WIDTH = 260;
 const END_MARKER_SIZE = 28;
 
 function createEndMarkers(positions: readonly LatLon[]): MapMarker[] {
@@ -67,7 +70,11 @@ export function FlightMap({ outline, points, scale, cursor, sheetFraction }: Fli
       sheetFraction={sheetFraction}
     >
       <BackButton variant="floating" />
-      {scale && <ScaleLegend title={t(`logbook.colorBy.${scale.quantity}`)} scale={scale} />}
+      {scale && (
+        <GlassPanel style={styles.legend}>
+          <ScaleLegend title={t(`logbook.colorBy.${scale.quantity}`)} scale={scale} />
+        </GlassPanel>
+      )}
       <IconButton
         icon={Scan}
         variant="floating"
@@ -77,3 +84,13 @@ export function FlightMap({ outline, points, scale, cursor, sheetFraction }: Fli
     </TrackMap>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: {
+    flex: 1,
+    maxWidth: MAX_LEGEND_WIDTH,
+    minHeight: sizes.target,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+  },
+});

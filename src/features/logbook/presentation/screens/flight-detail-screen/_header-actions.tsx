@@ -18,6 +18,7 @@ import { t } from '@/core/i18n/translate';
 import { useTheme } from '@/core/theme/theme';
 import { hues, spacing } from '@/core/theme/tokens';
 import type { FlightRecord } from '@/features/flight/domain/flight';
+import { useProGate } from '@/features/subscription/presentation/use-pro-gate';
 
 import { EXPORT_FORMATS, type ExportFormat } from '../../../domain/logbook-exporter';
 import { useLogbookFeature } from '../../logbook-context';
@@ -36,6 +37,7 @@ interface HeaderActionsProps {
 
 export function HeaderActions({ flight, pointCount }: HeaderActionsProps) {
   const { isOpen, open, close } = useDisclosure();
+  const requirePro = useProGate();
   return (
     <>
       <IconButton
@@ -43,7 +45,12 @@ export function HeaderActions({ flight, pointCount }: HeaderActionsProps) {
         label={t('logbook.detail.edit')}
         onPress={() => router.push(`/flights/${flight.id}/edit`)}
       />
-      <IconButton icon={Share} variant="primary" label={t('logbook.export.title')} onPress={open} />
+      <IconButton
+        icon={Share}
+        variant="primary"
+        label={t('logbook.export.title')}
+        onPress={() => requirePro(open)}
+      />
       {isOpen && <ExportDialog flight={flight} pointCount={pointCount} onClose={close} />}
     </>
   );

@@ -18,6 +18,7 @@ import type { FlightRecord } from '@/features/flight/domain/flight';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import { EMPTY_FILTER, type LogbookFilter } from '../../../domain/filter-entries';
+import { ScaleLegend } from '../../components/scale-legend';
 import type { FlightList } from '../../stores/flight-list-store';
 import { createTrackScale, getPeakValue, getScaleColor } from '../../track-scale';
 import { AddMenu } from './_add-menu';
@@ -89,6 +90,11 @@ export function Logbook({ list, filter, onFilter, onEndReached }: LogbookProps) 
               <SessionExpiredNotice />
               {filter && <FilterControls filter={filter} years={years} onChange={onFilter} />}
               {flights.length > 0 && <SummaryCard totals={totals} isFiltered={filter !== null} />}
+              {scale && scale.max > scale.min && (
+                <Column style={styles.legend}>
+                  <ScaleLegend title={t(`logbook.peakLegend.${quantity}`)} scale={scale} />
+                </Column>
+              )}
             </Column>
           }
           ListEmptyComponent={
@@ -119,5 +125,6 @@ export function Logbook({ list, filter, onFilter, onEndReached }: LogbookProps) 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl },
+  legend: { paddingTop: spacing.xs, paddingHorizontal: spacing.xs },
   month: { paddingTop: spacing.lg, paddingBottom: spacing.sm, paddingHorizontal: spacing.xs },
 });

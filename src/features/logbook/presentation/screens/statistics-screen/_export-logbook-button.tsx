@@ -5,6 +5,7 @@ import { ErrorNotice } from '@/core/components/error-notice';
 import { useAsyncAction } from '@/core/errors/use-async-action';
 import { t } from '@/core/i18n/translate';
 import { useSetting } from '@/features/settings/presentation/settings-context';
+import { useProGate } from '@/features/subscription/presentation/use-pro-gate';
 
 import { useLogbookFeature } from '../../logbook-context';
 
@@ -12,6 +13,7 @@ export function ExportLogbookButton() {
   const { exporter } = useLogbookFeature();
   const [openingBalance] = useSetting('openingBalance');
   const { isBusy, error, run } = useAsyncAction();
+  const requirePro = useProGate();
   const exportLogbook = () => run(() => exporter.shareLogbook(openingBalance));
   return (
     <>
@@ -21,7 +23,7 @@ export function ExportLogbookButton() {
         icon={Share}
         label={t('logbook.export.logbook')}
         isBusy={isBusy}
-        onPress={exportLogbook}
+        onPress={() => requirePro(exportLogbook)}
       />
     </>
   );
