@@ -27,7 +27,7 @@ var lineEndings = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\x1a", "\n")
 // OpenAirFile is the content of an OpenAir file.
 type OpenAirFile struct {
 	Airspaces []api.Airspace
-	// Warnings name the lines with a value that was accepted but not understood.
+	// Warnings name the lines with a value that was left out or changed.
 	Warnings []string
 }
 
@@ -103,12 +103,16 @@ func (p *openAirParser) parseLine(lineNumber int, line string) error {
 		return fmt.Errorf("line %d: %w", lineNumber, err)
 	}
 	if warning != "" {
-		p.file.Warnings = append(p.file.Warnings, fmt.Sprintf("line %d: %s", lineNumber, warning))
+		p.addWarning(lineNumber, warning)
 	}
 	if p.vertexCount+len(p.block.boundary.points) > maxOpenAirVertexCount {
 		return fmt.Errorf("line %d: file exceeds %d vertices", lineNumber, maxOpenAirVertexCount)
 	}
 	return nil
+}
+
+func (p *openAirParser) addWarning(lineNumber int, warning string) {
+	p.file.Warnings = append(p.file.Warnings, fmt.Sprintf("line %d: %s", lineNumber, warning))
 }
 
 // splitRecord drops the comment. In a name, an asterisk starts one only after a space.
@@ -126,6 +130,9 @@ func splitRecord(line string) (record, value string) {
 func (p *openAirParser) finishBlock() error {
 	if p.block == nil || p.block.isStyleOnly() {
 		return nil
+	}
+	if p.block.boundary.widenLine() {
+		p.addWarning(p.block.lineNumber, fmt.Sprintf("airspace %q has two vertices and becomes a strip %d m wide", p.block.airspace.Name, stripWidthM))
 	}
 	airspace, err := p.block.toAirspace()
 	if err != nil {

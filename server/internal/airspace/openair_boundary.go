@@ -19,6 +19,8 @@ const (
 	maxChordErrorM = 5
 	minArcStepDeg  = 1
 	maxArcStepDeg  = 10
+
+	stripWidthM = 50
 )
 
 var (
@@ -138,6 +140,22 @@ func (b *openAirBoundary) addArc(startDeg, sweepDeg, startRadiusM, endRadiusM fl
 		b.points = append(b.points,
 			geo.PointAtBearingAndDistance(*b.centre, startDeg+sweepDeg*fraction, startRadiusM+(endRadiusM-startRadiusM)*fraction))
 	}
+}
+
+// widenLine turns a boundary of two vertices into a strip. Some publishers list cables that way.
+func (b *openAirBoundary) widenLine() (isWidened bool) {
+	if len(b.points) != 2 || b.points[0] == b.points[1] {
+		return false
+	}
+	start, end := b.points[0], b.points[1]
+	rightDeg := geo.Bearing(start, end) + 90
+	b.points = []orb.Point{
+		geo.PointAtBearingAndDistance(start, rightDeg, stripWidthM/2),
+		geo.PointAtBearingAndDistance(end, rightDeg, stripWidthM/2),
+		geo.PointAtBearingAndDistance(end, rightDeg+180, stripWidthM/2),
+		geo.PointAtBearingAndDistance(start, rightDeg+180, stripWidthM/2),
+	}
+	return true
 }
 
 func parseRadiusM(text string) (float64, error) {
