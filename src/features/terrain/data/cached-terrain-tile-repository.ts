@@ -44,6 +44,9 @@ export function createCachedTerrainTileRepository(
         .orElse(() => fetchTile(tile).andTee((bytes) => files.writeBytes(getPath(tile), bytes)))
         .map(decodeTile),
 
+    isStored: (tile) => files.exists(getPath(tile)),
+    delete: (tile) => files.delete(getPath(tile)),
+
     download: (tile) =>
       files
         .getSizeBytes(getPath(tile))

@@ -15,4 +15,6 @@ export interface TerrainTileRepository {
   load(tile: TileCoordinate): ResultAsync<TerrainTile, AppError>;
   /** Downloads the tile to disk, unless it is there. */
   download(tile: TileCoordinate): ResultAsync<void, AppError>;
+  isStored(tile: TileCoordinate): boolean;
+  delete(tile: TileCoordinate): ResultAsync<void, AppError>;
 }

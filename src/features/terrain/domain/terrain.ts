@@ -1,8 +1,15 @@
 import { err, ok, type Result, ResultAsync } from 'neverthrow';
 
 import { type AppError, createAppError } from '@/core/errors/app-error';
+import { intersectsBox } from '@/core/geo/bounding-box';
 import type { BoundingBox, LatLon } from '@/core/geo/coordinates';
-import { countTiles, findTile, listTiles, projectToTileSpace } from '@/core/geo/web-mercator';
+import {
+  computeTileBox,
+  countTiles,
+  findTile,
+  listTiles,
+  projectToTileSpace,
+} from '@/core/geo/web-mercator';
 
 import { TERRAIN_TILE_SIZE_PX, TERRAIN_ZOOM, type TerrainTileRepository } from './terrain-tile';
 import type { TerrainTileCache } from './terrain-tile-cache';
@@ -24,6 +31,10 @@ export interface Terrain {
   preloadAround(position: LatLon): void;
   /** Downloads the tiles of `box` to disk. It stops at the first error; a new call resumes. */
   prefetch(box: BoundingBox, options?: PrefetchOptions): ResultAsync<void, AppError>;
+  /** Whether every tile of `box` is on disk. */
+  isStored(box: BoundingBox): boolean;
+  /** Deletes the tiles of `box` from disk, except those that touch one of `keptBoxes`. */
+  delete(box: BoundingBox, keptBoxes: readonly BoundingBox[]): ResultAsync<void, AppError>;
 }
 
 async function downloadTiles(
@@ -98,5 +109,14 @@ export function createTerrain(cache: TerrainTileCache, repository: TerrainTileRe
 
     prefetch: (box, options = {}) =>
       new ResultAsync(downloadTiles(repository, box, options)).andTee(() => cache.allowRetries()),
+
+    isStored: (box) => listTiles(box, TERRAIN_ZOOM).every((tile) => repository.isStored(tile)),
+
+    delete: (box, keptBoxes) =>
+      ResultAsync.combine(
+        listTiles(box, TERRAIN_ZOOM)
+          .filter((tile) => !keptBoxes.some((kept) => intersectsBox(kept, computeTileBox(tile))))
+          .map((tile) => repository.delete(tile))
+      ).map(() => undefined),
   };
 }
