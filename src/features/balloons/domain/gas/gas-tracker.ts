@@ -39,7 +39,7 @@ export interface FlightProgress {
   readonly lastLandingAtMs: number | null;
 }
 
-export type GasRates = Pick<BalloonBody, 'consumptionKgPerMin' | 'inflationAllowanceKg'>;
+export type GasRates = Partial<Pick<BalloonBody, 'consumptionKgPerMin' | 'inflationAllowanceKg'>>;
 
 /** The ledger holds the levels from takeoff until it is saved; the cylinder records otherwise. */
 export interface GasTracker {
@@ -146,7 +146,7 @@ export function createGasTracker({
     setRates(profile, rates) {
       const { consumptionKgPerMin } = rates;
       const applied =
-        ledger?.status === 'burning'
+        ledger?.status === 'burning' && consumptionKgPerMin !== undefined
           ? setLedger({ ...advanceLedger(ledger, clock.nowMs()), consumptionKgPerMin })
           : ok();
       return applied.andThen(() => updateIfChanged(records.balloons, profile.id, rates));

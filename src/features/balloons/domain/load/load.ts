@@ -20,7 +20,6 @@ export interface Load {
   readonly totalMassKg: number;
   /** The lowest of the limits. */
   readonly bindingLimit: LoadLimit;
-  readonly limits: readonly LoadLimit[];
   /** Negative when over the limit. */
   readonly marginKg: number;
   readonly isOverLimit: boolean;
@@ -55,7 +54,7 @@ export function computeLoad(sheet: LoadSheet): Load {
     limit.massKg < lowest.massKg ? limit : lowest
   );
   const marginKg = bindingLimit.massKg - totalMassKg;
-  return { lift, massesKg, totalMassKg, bindingLimit, limits, marginKg, isOverLimit: marginKg < 0 };
+  return { lift, massesKg, totalMassKg, bindingLimit, marginKg, isOverLimit: marginKg < 0 };
 }
 
 /** Samples the margin that each maximum altitude would leave, from the site upwards. */

@@ -1,0 +1,1 @@
+export { EditBalloonScreen as default } from '@/features/balloons/presentation/screens/balloon-form-screen';

@@ -1,0 +1,1 @@
+export { BalloonsScreen as default } from '@/features/balloons/presentation/screens/balloons-screen';

@@ -1,0 +1,1 @@
+export { NewBalloonScreen as default } from '@/features/balloons/presentation/screens/balloon-form-screen';

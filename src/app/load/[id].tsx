@@ -1,0 +1,1 @@
+export { FlightLoadScreen as default } from '@/features/balloons/presentation/screens/flight-load-screen';

@@ -1,0 +1,1 @@
+export { LoadScreen as default } from '@/features/balloons/presentation/screens/load-screen';
