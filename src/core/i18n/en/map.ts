@@ -29,6 +29,9 @@ export const map = {
     flightTime: { label: 'Flight', name: 'Flight time' },
     waypointDistance: { label: 'Dist', name: 'Distance to waypoint' },
     waypointBearing: { label: 'Brg', name: 'Bearing to waypoint' },
+    gasTime: { label: 'Gas', name: 'Gas time left' },
+    gasTotal: { label: 'Gas', name: 'Total gas' },
+    gasLandBy: { label: 'Land by', name: 'Land-by time' },
     clock: { label: 'Time', name: 'Time of day' },
   },
 } as const;

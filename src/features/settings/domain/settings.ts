@@ -17,6 +17,9 @@ export const DATA_FIELD_IDS = [
   'fis',
   'flightTime',
   'clock',
+  'gasTime',
+  'gasTotal',
+  'gasLandBy',
   'waypointDistance',
   'waypointBearing',
 ] as const;
@@ -74,7 +77,7 @@ export function createDefaultSettings(regionCode: string | null): Settings {
       'groundSpeed',
       'track',
       'qnh',
-      'flightTime',
+      'gasTime',
       'fis',
     ],
     trackColor: 'altitude',

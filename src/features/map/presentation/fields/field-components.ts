@@ -1,5 +1,10 @@
 import type { ComponentType } from 'react';
 
+import {
+  GasLandByField,
+  GasTimeField,
+  GasTotalField,
+} from '@/features/balloons/presentation/components/gas/gas-fields';
 import { FisField } from '@/features/hazards/presentation/components/fis-field';
 import {
   AltitudeAglField,
@@ -27,6 +32,9 @@ export const fieldComponents: Readonly<Record<DataFieldId, ComponentType>> = {
   fis: FisField,
   flightTime: FlightTimeField,
   clock: ClockField,
+  gasTime: GasTimeField,
+  gasTotal: GasTotalField,
+  gasLandBy: GasLandByField,
   waypointDistance: WaypointDistanceField,
   waypointBearing: WaypointBearingField,
 };

@@ -14,6 +14,11 @@ import { useAsyncAction } from '@/core/errors/use-async-action';
 import { t } from '@/core/i18n/translate';
 import { hues } from '@/core/theme/tokens';
 import { MINUTE_MS } from '@/core/units/time-format';
+import { useBalloonsFeature } from '@/features/balloons/presentation/balloons-context';
+import {
+  ArmingBalloon,
+  BalloonsLink,
+} from '@/features/balloons/presentation/components/arming-balloon';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 import { QnhDialog } from '@/features/weather/presentation/components/qnh-dialog';
 import { describeQnh } from '@/features/weather/presentation/describe-qnh';
@@ -27,11 +32,12 @@ const DETENTS = [0.6, 1];
 export function ArmingSheet({ onClose }: { readonly onClose: () => void }) {
   const { notifications } = usePlatform();
   const start = useRecording((recording) => recording.start);
+  const { profileStore } = useBalloonsFeature();
   const { isBusy, error, run } = useAsyncAction();
 
   const arm = () =>
     run(() =>
-      start({ balloonId: null }).andTee(() => {
+      start({ balloonId: profileStore.getState().selectedId }).andTee(() => {
         // Warnings reach a locked screen as notifications.
         void notifications.requestPermission();
         onClose();
@@ -54,10 +60,12 @@ export function ArmingSheet({ onClose }: { readonly onClose: () => void }) {
         onPress={arm}
       />
       <ErrorNotice error={error} />
+      <ArmingBalloon />
       <RowGroup>
         <GpsRow />
         <QnhRow />
       </RowGroup>
+      <BalloonsLink />
     </Sheet>
   );
 }

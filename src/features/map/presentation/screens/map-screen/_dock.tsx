@@ -5,6 +5,7 @@ import { FlightButton } from '@/core/components/flight-button';
 import { Row } from '@/core/components/layout';
 import { t } from '@/core/i18n/translate';
 import { sizes } from '@/core/theme/tokens';
+import { CylinderIcon } from '@/features/balloons/presentation/components/cylinder-icon';
 import { RecordButton } from '@/features/recording/presentation/components/record-button';
 
 import type { MapSheet } from './_map-sheets';
@@ -14,6 +15,13 @@ export function Dock({ onOpenSheet }: { readonly onOpenSheet: (sheet: MapSheet) 
   return (
     <Row gap="md" style={styles.dock}>
       <RecordButton onStart={() => onOpenSheet({ type: 'arming' })} style={styles.button} />
+      <FlightButton
+        icon={CylinderIcon}
+        label={t('balloons.gas.title')}
+        caption={t('balloons.gas.title')}
+        onPress={() => onOpenSheet({ type: 'gas' })}
+        style={styles.button}
+      />
       <FlightButton
         icon={Layers}
         label={t('map.layers.title')}

@@ -1,4 +1,5 @@
 import type { LatLon } from '@/core/geo/coordinates';
+import { GasSheet } from '@/features/balloons/presentation/components/gas/gas-sheet';
 import { AirspaceSheet } from '@/features/hazards/presentation/components/airspace-sheet';
 import { ArmingSheet } from '@/features/recording/presentation/components/arming-sheet';
 import { LandHereButton } from '@/features/team/presentation/components/land-here-button';
@@ -10,6 +11,7 @@ import { LayersSheet } from './_layers-sheet';
 
 export type MapSheet =
   | { readonly type: 'arming' }
+  | { readonly type: 'gas' }
   | { readonly type: 'layers' }
   | { readonly type: 'messages' }
   | { readonly type: 'traffic' }
@@ -42,6 +44,8 @@ export function MapSheets({ sheet, topInset, onClose }: MapSheetsProps) {
       return <TrafficSheet topInset={topInset} onClose={onClose} />;
     case 'messages':
       return <MessagesSheet topInset={topInset} onClose={onClose} />;
+    case 'gas':
+      return <GasSheet topInset={topInset} onClose={onClose} />;
     case 'layers':
       return <LayersSheet topInset={topInset} onClose={onClose} />;
   }
