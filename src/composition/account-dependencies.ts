@@ -32,7 +32,7 @@ export function createAccountDependencies(resources: AccountResources) {
   const balloons = createBalloonsFeature(context, { settings, flight });
   const hazards = createHazardsFeature(context);
   const traffic = createTrafficFeature(context, { settings });
-  const offline = createOfflineFeature(context);
+  const offline = createOfflineFeature(context, { terrain, hazards });
   const recording = createRecordingFeature(context, { terrain, flight, qnh }, [
     weather.inputProvider,
     balloons.inputProvider,
@@ -42,6 +42,7 @@ export function createAccountDependencies(resources: AccountResources) {
   balloons.followRecorder(recording.recorder);
   hazards.followRecorder(recording.recorder);
   traffic.followRecorder(recording.recorder);
+  offline.followRecorder(recording.recorder);
   const prediction = createPredictionFeature(context);
   const logbook = createLogbookFeature(context, { flight, balloons });
   // Before the warnings, so that the microphone is released when a serious one sounds.

@@ -30,7 +30,10 @@ export interface TileCatalogRepository {
 }
 
 /** Returns the layers to draw for the user's choice, bottom first. */
-export function selectVisibleLayers({ layers }: TileCatalog, chosenId: TileLayerId): TileLayer[] {
+export function selectVisibleLayers<Layer extends Pick<TileLayer, 'id' | 'isOverlay'>>(
+  layers: readonly Layer[],
+  chosenId: TileLayerId
+): Layer[] {
   const chosen = layers.find(({ id }) => id === chosenId);
   if (chosen && !chosen.isOverlay) return [chosen];
   const base = layers.find(({ isOverlay }) => !isOverlay);

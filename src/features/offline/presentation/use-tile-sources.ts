@@ -1,20 +1,29 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
-import type { MapTileSource } from '@/core/platform/map/map-scene';
+import { useIsOnline } from '@/core/context/use-is-online';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
-import { selectVisibleLayers } from '../domain/tile-catalog';
-import { useOfflineFeature } from './offline-context';
+import { selectTileSources, type TileSources } from '../domain/tile-sources';
+import { useOfflineFeature, useTileCatalog } from './offline-context';
+import { useRegionList } from './use-region-list';
 
-/** Returns the tiles of the chosen base layer, and the credit that must show with them. */
-export function useTileSources(): { tileSources: readonly MapTileSource[]; attribution: string } {
-  const state = useStore(useOfflineFeature().tileCatalogStore, (store) => store.state);
-  const [baseLayer] = useSetting('baseLayer');
+/** Returns the stored and network tiles of the chosen base layer. */
+export function useTileSources(): TileSources {
+  const { regionTiles } = useOfflineFeature();
+  const state = useTileCatalog();
+  const regions = useRegionList();
+  const isOnline = useIsOnline();
+  const [chosenId] = useSetting('baseLayer');
 
-  return useMemo(() => {
-    const layers = state.status === 'loaded' ? selectVisibleLayers(state.catalog, baseLayer) : [];
-    const attribution = [...new Set(layers.map((layer) => layer.attribution))].join(' · ');
-    return { tileSources: layers, attribution };
-  }, [state, baseLayer]);
+  return useMemo(
+    () =>
+      selectTileSources({
+        networkLayers: state.status === 'loaded' ? state.catalog.layers : [],
+        regions,
+        chosenId,
+        isOnline,
+        getUrlTemplate: (regionId, layerId) => regionTiles.getUrlTemplate(regionId, layerId),
+      }),
+    [state, regions, chosenId, isOnline, regionTiles]
+  );
 }

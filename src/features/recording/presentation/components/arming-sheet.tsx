@@ -19,6 +19,7 @@ import {
   ArmingBalloon,
   BalloonsLink,
 } from '@/features/balloons/presentation/components/arming-balloon';
+import { OfflineDataRow } from '@/features/offline/presentation/components/offline-data-row';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 import { QnhDialog } from '@/features/weather/presentation/components/qnh-dialog';
 import { describeQnh } from '@/features/weather/presentation/describe-qnh';
@@ -64,6 +65,7 @@ export function ArmingSheet({ onClose }: { readonly onClose: () => void }) {
       <RowGroup>
         <GpsRow />
         <QnhRow />
+        <OfflineDataRow />
       </RowGroup>
       <BalloonsLink />
     </Sheet>

@@ -6,6 +6,7 @@ import { StatusPill } from '@/core/components/status-pill';
 import { useIsOnline } from '@/core/context/use-is-online';
 import { t } from '@/core/i18n/translate';
 import { HazardPills } from '@/features/hazards/presentation/components/hazard-pills';
+import { MapUnavailablePill } from '@/features/offline/presentation/components/map-unavailable-pill';
 import { RecordingPills } from '@/features/recording/presentation/components/recording-pills';
 import { useRecording } from '@/features/recording/presentation/recording-context';
 import { NoticeBanner } from '@/features/team/presentation/components/notice-banner';
@@ -26,6 +27,7 @@ export function Alerts({ showsStatus }: { readonly showsStatus: boolean }) {
           <RecordingPills />
           <QnhFallbackPill />
           <HazardPills />
+          <MapUnavailablePill />
           <TrafficPill />
           {!isOnline && <StatusPill icon={WifiOff} label={t('common.noConnection')} />}
         </Row>

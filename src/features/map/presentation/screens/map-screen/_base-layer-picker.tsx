@@ -44,7 +44,7 @@ export function BaseLayerPicker() {
   }
 
   const { catalog } = state;
-  const shownId = selectVisibleLayers(catalog, chosenId).at(-1)?.id;
+  const shownId = selectVisibleLayers(catalog.layers, chosenId).at(-1)?.id;
   return (
     <Row role="radiogroup" aria-label={t('map.layers.baseLayer')} gap="sm">
       {catalog.layers.map(({ id }) => (
@@ -58,7 +58,7 @@ export function BaseLayerPicker() {
           <View style={[styles.preview, id === shownId && styles.selected]}>
             <MapIcon color={colors.outline} size={sizes.iconLarge} />
             {position &&
-              selectVisibleLayers(catalog, id).map((layer) => (
+              selectVisibleLayers(catalog.layers, id).map((layer) => (
                 <Image
                   key={layer.id}
                   source={{ uri: getPreviewUrl(layer, position) }}

@@ -1,0 +1,1 @@
+export { RegionsScreen as default } from '@/features/offline/presentation/screens/regions-screen';

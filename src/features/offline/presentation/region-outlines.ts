@@ -1,0 +1,31 @@
+import type { BoundingBox, LatLon } from '@/core/geo/coordinates';
+import type { MapLayer } from '@/core/platform/map/map-scene';
+import { applyOpacity } from '@/core/theme/color-ramp';
+import { hues } from '@/core/theme/tokens';
+
+import type { OfflineRegion } from '../domain/offline-region';
+
+export function listCorners({ south, west, north, east }: BoundingBox): LatLon[] {
+  return [
+    { lat: south, lon: west },
+    { lat: north, lon: west },
+    { lat: north, lon: east },
+    { lat: south, lon: east },
+  ];
+}
+
+/** Complete regions are solid green; incomplete ones are dashed. */
+export function createRegionOutlines(regions: readonly OfflineRegion[]): MapLayer {
+  return {
+    id: 'offline-regions',
+    polygons: regions.map(({ id, box, downloadedAtMs }) => {
+      const color = downloadedAtMs === null ? hues.blue : hues.green;
+      return {
+        id,
+        ring: listCorners(box),
+        stroke: { color, width: 2.5, dashed: downloadedAtMs === null },
+        fillColor: applyOpacity(color, 0.16),
+      };
+    }),
+  };
+}

@@ -1,0 +1,101 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/core/components/icon-button';
+import { Column } from '@/core/components/layout';
+import type { BoundingBox } from '@/core/geo/coordinates';
+import { t } from '@/core/i18n/translate';
+import { computeViewport, MIN_ZOOM } from '@/core/platform/map/map-geometry';
+import type { MapCamera, MapHandle } from '@/core/platform/map/map-view';
+import { applyOpacity } from '@/core/theme/color-ramp';
+import { createThemedStyles } from '@/core/theme/theme';
+import { fixedColors, spacing } from '@/core/theme/tokens';
+import { BaseMap } from '@/features/map/presentation/components/base-map';
+import { useRecordingFeature } from '@/features/recording/presentation/recording-context';
+
+import { getLaunchArea } from '../../../domain/area-readiness';
+import { createRegionOutlines, listCorners } from '../../region-outlines';
+import { useRegionList } from '../../use-region-list';
+
+const INITIAL_ZOOM = 9;
+const WORLD_CAMERA: MapCamera = { center: { lat: 47, lon: 8 }, zoom: MIN_ZOOM + 1 };
+const MAX_ZOOM = 14;
+const ZOOM_STEP = 0.5;
+const FRAME_MARGIN = spacing.xxl;
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** A map that moves under a fixed frame. It reports the box inside the frame. */
+export function AreaPicker({ onChange }: { readonly onChange: (box: BoundingBox) => void }) {
+  const styles = useStyles();
+  const { store } = useRecordingFeature();
+  const regions = useRegionList();
+  const layers = useMemo(() => [createRegionOutlines(regions)], [regions]);
+  const mapRef = useRef<MapHandle>(null);
+  const [initialCamera] = useState(() => {
+    const center = store.getState().flightState?.position;
+    return center ? { center, zoom: INITIAL_ZOOM } : WORLD_CAMERA;
+  });
+  const [camera, setCamera] = useState<MapCamera>(initialCamera);
+  const [frame, setFrame] = useState<LayoutRectangle | null>(null);
+
+  // The first frame holds the area that arming checks.
+  useEffect(() => {
+    if (initialCamera !== WORLD_CAMERA)
+      mapRef.current?.fitPoints(listCorners(getLaunchArea(initialCamera.center)));
+  }, [initialCamera]);
+
+  useEffect(() => {
+    if (frame) onChange(computeViewport(camera, { ...frame, insets: NO_INSETS }).bounds);
+  }, [camera, frame, onChange]);
+
+  function zoomBy(step: number): void {
+    const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, camera.zoom + step));
+    mapRef.current?.moveCamera({ zoom });
+  }
+
+  return (
+    <Column grow>
+      <BaseMap
+        ref={mapRef}
+        layers={layers}
+        initialCamera={initialCamera}
+        accessibilityLabel={t('offline.new.map')}
+        onViewportChange={setCamera}
+      />
+      <View style={styles.surround}>
+        <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)} />
+      </View>
+      <Column gap="sm" style={styles.zoomButtons}>
+        <IconButton
+          variant="floating"
+          icon={Plus}
+          label={t('map.zoomIn')}
+          onPress={() => zoomBy(ZOOM_STEP)}
+        />
+        <IconButton
+          variant="floating"
+          icon={Minus}
+          label={t('map.zoomOut')}
+          onPress={() => zoomBy(-ZOOM_STEP)}
+        />
+      </Column>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  surround: {
+    ...StyleSheet.absoluteFill,
+    pointerEvents: 'none',
+    borderWidth: FRAME_MARGIN,
+    borderColor: applyOpacity(fixedColors.ink, 0.3),
+  },
+  frame: { flex: 1, borderWidth: spacing.xxs, borderColor: colors.accent },
+  zoomButtons: {
+    position: 'absolute',
+    right: FRAME_MARGIN + spacing.sm,
+    bottom: FRAME_MARGIN + spacing.sm,
+  },
+}));
