@@ -7,23 +7,28 @@ import { createApiTrafficRepository } from '@/features/traffic/data/api-traffic-
 import { createTrafficStore } from '@/features/traffic/presentation/stores/traffic-store';
 
 import type { AccountContext } from '../account-context';
+import type { BalloonsFeature } from './balloons';
 import type { SettingsFeature } from './settings';
 
 interface EarlierFeatures {
   readonly settings: SettingsFeature;
+  readonly balloons: BalloonsFeature;
 }
 
 export function createTrafficFeature(
   { platform, api, addCleanup }: AccountContext,
-  { settings }: EarlierFeatures
+  { settings, balloons }: EarlierFeatures
 ) {
   const store = createTrafficStore(createApiTrafficRepository(api, platform.clock), platform.clock);
   const { pollIfDue, resetInterval } = store.getState();
   addCleanup(platform.network.subscribe(resetInterval));
 
-  const inputProvider: InputProvider = () => {
-    const { state, ownIcaoAddress } = store.getState();
-    return { traffic: { targets: state.report?.targets ?? [], ownIcaoAddress } };
+  const inputProvider: InputProvider = ({ session }) => {
+    const { profilesById, selectedId } = balloons.profileStore.getState();
+    const ownIcaoAddress =
+      profilesById.get(session.balloonId ?? selectedId ?? '')?.icaoAddress ?? null;
+    if (ownIcaoAddress !== store.getState().ownIcaoAddress) store.setState({ ownIcaoAddress });
+    return { traffic: { targets: store.getState().state.report?.targets ?? [], ownIcaoAddress } };
   };
 
   /** In flight traffic feeds the warnings; on the ground it is only for the map. */

@@ -14,7 +14,8 @@ export const hazards = {
     title: 'Legend',
     limits:
       'NOTAMs are not included. Low-voltage lines are often unmapped, and many gliders and balloons send no position. Keep looking out.',
-    estimatedHeight: 'A height with ~ is an estimate. Heights are above the ground.',
+    estimatedHeight:
+      'Obstacle heights are above the ground; “est.” marks an assumed one. Grey squares have no data.',
     styles: {
       classAB: 'Class A, B',
       classC: 'Class C',
@@ -99,7 +100,7 @@ export const hazards = {
   },
   fis: { nearest: 'nearest', noData: 'no data' },
   obstacleHeight: '{type}, {height}',
-  estimatedHeight: '~{height}',
+  estimatedHeight: '{height} est.',
   areas: {
     title: 'Sensitive areas',
     count: { one: '1 area', other: '{count} areas' },
@@ -117,6 +118,45 @@ export const hazards = {
     unreadableMessage: 'They cannot warn you until they load. Restart the app.',
     missingTitle: 'This area no longer exists',
     missingMessage: 'It was deleted, perhaps on another device.',
+  },
+  import: {
+    title: 'Import places',
+    choose: 'Choose a file',
+    introTitle: 'Bring your areas and waypoints',
+    introMessage:
+      'Choose GPX, KML or KMZ files of up to {limit} MB. You see what they hold before anything is saved.',
+    reading: 'Reading the file',
+    mapLabel: 'Map of the places in the file',
+    areas: 'Areas',
+    points: 'Points',
+    waypoints: 'Waypoints',
+    openLines: 'Open lines',
+    openLinesNote: 'Lines that enclose no area are left out.',
+    pointsAs: 'Import points as',
+    circleNote: 'Each point becomes a circle with a radius of {radius}.',
+    tooManyWaypoints: 'At most {limit} points can become waypoints.',
+    rulesNote: 'These apply to every imported area. You can change each one later.',
+    save: 'Import',
+    unnamed: 'Unnamed',
+    finishedTitle: 'Import finished',
+    added: 'Added {areas} and {waypoints}.',
+    waypointCount: { one: '1 waypoint', other: '{count} waypoints' },
+    duplicates: { one: '1 place was there already.', other: '{count} places were there already.' },
+    refusedTitle: 'Nothing was imported',
+    failures: {
+      tooLarge: 'The file holds more than {sizeLimit} MB. Split it and try again.',
+      tooMany: 'The file has more than {countLimit} places. Export only your region.',
+      unreadable: 'The file could not be opened. Save it to your phone and try again.',
+      empty: 'The file is empty.',
+      encoding: 'The file is not UTF-8 text. Save it as GPX or KML with UTF-8 encoding.',
+      damagedArchive: 'The KMZ file is damaged or incomplete. Download it again.',
+      unknownFormat: 'This is not a GPX, KML or KMZ file.',
+      noPlaces:
+        'The file has no points, polygons or closed lines. Links to online maps are not followed.',
+      damaged: 'The file is damaged or incomplete at line {line}.',
+      invalidPosition:
+        'The position “{value}” near line {line} is not valid. Use decimal degrees with a point.',
+    },
   },
   editor: {
     newTitle: 'New area',

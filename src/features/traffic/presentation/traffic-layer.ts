@@ -12,6 +12,7 @@ import { getTrafficWarningId } from '../domain/traffic-target';
 import { describeRelativeHeight } from './describe-sighting';
 
 const MARKER_SIZE = 36;
+const MIN_CALLSIGN_ZOOM = 13;
 const VECTOR_DURATION_S = 20;
 /** The age is rounded up to this, so that a marker's image is not redrawn every second. */
 const AGE_STEP_S = 5;
@@ -34,7 +35,7 @@ function getColor({ target }: Sighting, warningIds: readonly string[]): string {
 
 function createMarker(
   sighting: Sighting,
-  { format, icons, warningIds, onPress }: TrafficLayerOptions
+  { view, format, icons, warningIds, onPress }: TrafficLayerOptions
 ): MapMarker {
   const { target, position, ageMs, heightDifferenceM } = sighting;
   const height = describeRelativeHeight(sighting, format);
@@ -53,7 +54,7 @@ function createMarker(
       size: MARKER_SIZE,
     },
     rotationDeg: target.category === 'balloon' ? 0 : (target.trackDeg ?? 0),
-    label: `${height}\n${[target.callsign, age].filter(Boolean).join(' · ')}`,
+    label: `${height}\n${[view.zoom >= MIN_CALLSIGN_ZOOM && target.callsign, age].filter(Boolean).join(' · ')}`,
     accessibilityLabel: t('traffic.markerLabel', {
       category: t(`traffic.categories.${target.category}`),
       callsign: target.callsign ?? '',

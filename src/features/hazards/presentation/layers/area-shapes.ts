@@ -36,13 +36,11 @@ export function createAreaShapes(
   const fillColor = addOpacity(color, rings.length > 1 ? 0 : fillOpacity);
   return {
     polygons: rings.slice(0, 1).map((ring) => ({ id, ring, stroke: band ?? stroke, fillColor })),
-    lines: rings
-      .slice(band ? 0 : 1)
-      .map((ring, index) => ({
-        id: `${id}/${index}`,
-        points: [...ring, ...ring.slice(0, 1)],
-        stroke,
-      })),
+    lines: rings.slice(band ? 0 : 1).map((ring, index) => ({
+      id: `${id}/${index}`,
+      points: [...ring, ...ring.slice(0, 1)],
+      stroke,
+    })),
   };
 }
 

@@ -9,7 +9,7 @@ import { type DrawnView, SHAPE_BUDGET } from './drawn-view';
 
 const GAP_STYLE = {
   stroke: { color: addOpacity(hues.slate, 0.5), width: 1 },
-  fillColor: addOpacity(hues.slate, 0.16),
+  fillColor: addOpacity(hues.slate, 0.12),
 };
 
 /** Greys the cells without data, so that they cannot be taken for clear country. */

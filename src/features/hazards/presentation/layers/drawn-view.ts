@@ -1,5 +1,7 @@
+import { toRadians } from '@/core/geo/angles';
 import type { BoundingBox, LatLon } from '@/core/geo/coordinates';
-import { computeTileBox, findTile, projectToTileSpace } from '@/core/geo/web-mercator';
+import { computeTileBox, findTile } from '@/core/geo/web-mercator';
+import { TILE_SIZE } from '@/core/platform/map/map-geometry';
 import type { MapViewport } from '@/core/platform/map/map-view';
 
 /** The most shapes that each layer hands to the map. Together they stay within 500. */
@@ -29,24 +31,38 @@ export function createDrawnView({ bounds, zoom: exactZoom }: MapViewport): Drawn
   return { zoom, box: { south, west, north, east } };
 }
 
-/** Keeps each item, in order, unless an earlier one lies within the given spacing on the screen. */
+/** A distance on the screen, in points. */
+interface Spacing {
+  readonly width: number;
+  readonly height: number;
+}
+
+export function isOverlapping(
+  first: LatLon,
+  second: LatLon,
+  zoom: number,
+  spacing: Spacing
+): boolean {
+  const pointsPerDegree = (TILE_SIZE * 2 ** zoom) / 360;
+  return (
+    Math.abs(first.lon - second.lon) * pointsPerDegree < spacing.width &&
+    Math.abs(first.lat - second.lat) * pointsPerDegree <
+      spacing.height * Math.cos(toRadians(first.lat))
+  );
+}
+
+/** Keeps each item, in order, unless it overlaps an earlier one. */
 export function removeOverlapping<Item extends { readonly position: LatLon }>(
   items: readonly Item[],
   zoom: number,
-  spacing: { readonly width: number; readonly height: number },
-  maxCount: number
+  spacing: Spacing
 ): Item[] {
-  const kept: { item: Item; x: number; y: number }[] = [];
+  const kept: Item[] = [];
   for (const item of items) {
-    if (kept.length === maxCount) break;
-    // A tile of eight more zoom levels is one point wide.
-    const { x, y } = projectToTileSpace(item.position, zoom + 8);
-    const overlaps = kept.some(
-      (other) => Math.abs(other.x - x) < spacing.width && Math.abs(other.y - y) < spacing.height
-    );
-    if (!overlaps) kept.push({ item, x, y });
+    if (!kept.some(({ position }) => isOverlapping(position, item.position, zoom, spacing)))
+      kept.push(item);
   }
-  return kept.map(({ item }) => item);
+  return kept;
 }
 
 /** Returns a function that creates one value per key object, so that a shape keeps its identity. */

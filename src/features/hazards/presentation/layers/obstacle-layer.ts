@@ -19,7 +19,7 @@ const MIN_ZOOM = 11;
 const MIN_LINE_LABEL_ZOOM = 12;
 const MAX_LINE_LABEL_COUNT = 10;
 const SYMBOL_SIZE = 24;
-const LABEL_SPACING = { width: 52, height: 44 };
+const LABEL_SPACING = { width: 64, height: 44 };
 
 /** An obstacle in view, with its point nearest to the middle of the view. */
 interface VisibleObstacle {
@@ -90,7 +90,7 @@ export function createObstacleLayerBuilder(
       )
       .slice(0, MAX_LINE_LABEL_COUNT);
     const labelled = new Set(
-      removeOverlapping([...structures, ...labelledLines], view.zoom, LABEL_SPACING, Infinity)
+      removeOverlapping([...structures, ...labelledLines], view.zoom, LABEL_SPACING)
     );
     const markers = [...structures, ...labelledLines.filter((line) => labelled.has(line))].map(
       (item) => createMarker(item, labelled.has(item))

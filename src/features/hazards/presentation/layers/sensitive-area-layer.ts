@@ -39,10 +39,8 @@ export function createSensitiveAreaLayerBuilder(isDark: boolean, icon: MapIcon) 
       getShapes,
       SHAPE_BUDGET.sensitiveAreas - MAX_MARKER_COUNT
     );
-    const markers = removeOverlapping(
-      drawnAreas.map(getMarker),
-      zoom,
-      MARKER_SPACING,
+    const markers = removeOverlapping(drawnAreas.map(getMarker), zoom, MARKER_SPACING).slice(
+      0,
       MAX_MARKER_COUNT
     );
     return { layers: [{ ...layer, markers }], isComplete: drawnAreas.length === areas.length };

@@ -8,6 +8,7 @@ import { useFormatter, useSetting } from '@/features/settings/presentation/setti
 import { obstacleIcons } from '@/features/warnings/presentation/components/obstacle-icons';
 
 import { useHazards, useHazardsFeature, useSensitiveAreas } from '../hazards-context';
+import { createAirspaceLabelLayer } from './airspace-labels';
 import { createAirspaceLayerBuilder } from './airspace-layers';
 import { type DrawnLayers, NOTHING_DRAWN } from './area-shapes';
 import { createDataGapLayer } from './data-gap-layer';
@@ -21,11 +22,16 @@ export function useDrawnView(viewport: MapViewport | null): DrawnView | null {
   return useMemo(() => JSON.parse(serializedView) as DrawnView | null, [serializedView]);
 }
 
-function useAirspaceLayers(view: DrawnView | null): DrawnLayers {
+function useAirspaceLayers(view: DrawnView | null, symbols: DrawnLayers): DrawnLayers {
   const { isDark } = useTheme();
   const index = useHazards((hazards) => hazards.airspaces);
   const build = useMemo(() => createAirspaceLayerBuilder(isDark), [isDark]);
-  return useMemo(() => (view ? build(index, view) : NOTHING_DRAWN), [build, index, view]);
+  const drawn = useMemo(() => view && build(index, view), [build, index, view]);
+  return useMemo(() => {
+    if (!view || !drawn) return NOTHING_DRAWN;
+    const labels = createAirspaceLabelLayer(drawn.airspaces, view, symbols.layers);
+    return { ...drawn, layers: [...drawn.layers, labels] };
+  }, [drawn, view, symbols]);
 }
 
 function useObstacleLayers(view: DrawnView | null): DrawnLayers {
@@ -58,10 +64,11 @@ export function useHazardLayers(viewport: MapViewport | null): readonly MapLayer
     ];
     return view ? [createDataGapLayer(shownCells, view)] : [];
   }, [cells, showAirspaces, showObstacles, view]);
+  const obstacles = useObstacleLayers(showObstacles ? view : null);
   const drawn = [
-    useAirspaceLayers(showAirspaces ? view : null),
+    useAirspaceLayers(showAirspaces ? view : null, obstacles),
     useSensitiveAreaLayers(showSensitiveAreas ? view : null),
-    useObstacleLayers(showObstacles ? view : null),
+    obstacles,
   ];
   const isComplete = drawn.every((layers) => layers.isComplete);
 

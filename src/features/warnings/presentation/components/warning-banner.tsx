@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Column, Row } from '@/core/components/layout';
@@ -11,6 +11,10 @@ import { describeWarning } from '../describe-warning';
 import { WarningIcon } from './warning-icon';
 
 const MAX_FONT_SCALE = 1.2;
+const ICON_SIZE = 36;
+
+/** Keeps a number with its unit, and "in" with its time, when the detail wraps. */
+const joinUnits = (detail: string) => detail.replace(/(\d|· in) (?!·)/g, '$1\u00A0');
 
 interface WarningBannerProps {
   /** Most urgent first. */
@@ -31,9 +35,7 @@ export function WarningBanner({ warnings, onAcknowledge }: WarningBannerProps) {
       : [fixedColors.warningFill, fixedColors.white];
   return (
     <Row role="alert" gap="sm" style={[styles.banner, { backgroundColor: fill }]}>
-      <View style={styles.icon}>
-        <WarningIcon warning={warning} color={ink} size={sizes.iconFlight} />
-      </View>
+      <WarningIcon warning={warning} color={ink} size={ICON_SIZE} />
       <Column grow>
         <AppText
           variant="figure"
@@ -45,11 +47,11 @@ export function WarningBanner({ warnings, onAcknowledge }: WarningBannerProps) {
         </AppText>
         <AppText
           variant="label"
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={{ color: ink }}
         >
-          {detail}
+          {joinUnits(detail)}
         </AppText>
       </Column>
       <Pressable
@@ -93,7 +95,6 @@ const styles = StyleSheet.create({
     borderWidth: sizes.instrumentBorder,
     borderColor: fixedColors.ink,
   },
-  icon: { paddingHorizontal: spacing.xxs },
   button: {
     width: sizes.flightTarget,
     height: sizes.flightTarget,

@@ -19,6 +19,9 @@ const GROUND_DEPTH_FRACTION = 0.08;
 const OWN_LABEL_FRACTION = 0.17;
 const LABEL = { fontFamily: fonts.bold, fontSize: typography.tag.fontSize };
 
+/** The axis has room for four digits. */
+const formatTick = (value: number) => (value < 10_000 ? String(value) : `${value / 1000}k`);
+
 interface StackChartProps {
   readonly stack: readonly StackedAirspace[];
   readonly groundMslM: number | null;
@@ -114,7 +117,7 @@ export function StackChart(props: StackChartProps) {
       label={t('hazards.stack.chartLabel', { altitude: format.altitude(ownAltitudeMslM).spoken })}
       height={CHART_HEIGHT}
       xAxis={{ domain: [0, 1], ticks: [] }}
-      yAxis={{ domain: [toDisplayed(bottomM), toDisplayed(topM)] }}
+      yAxis={{ domain: [toDisplayed(bottomM), toDisplayed(topM)], formatTick }}
     >
       {(x, y) => (
         <>

@@ -1,5 +1,6 @@
 import RadioIcon from 'lucide-react-native/icons/radio';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { ListRow } from '@/core/components/list-row';
@@ -11,7 +12,7 @@ import { computeBearingDeg, computeDistanceM } from '@/core/geo/great-circle';
 import { t } from '@/core/i18n/translate';
 import { useRecording } from '@/features/recording/presentation/recording-context';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
-import { useTerrain } from '@/features/terrain/presentation/terrain-context';
+import { useElevationM } from '@/features/terrain/presentation/use-elevation';
 import { useQnh } from '@/features/weather/presentation/qnh-context';
 
 import { isInformationSector } from '../../../domain/airspace';
@@ -31,20 +32,6 @@ interface AirspaceSheetProps {
   readonly onClose: () => void;
 }
 
-/** Returns undefined while the terrain loads, and null when it is unknown. */
-function useGroundElevationM(position: LatLon): number | null | undefined {
-  const terrain = useTerrain();
-  const [loaded, setLoaded] = useState<{ position: LatLon; elevationM: number | null }>();
-  useEffect(() => {
-    let isCurrent = true;
-    void terrain
-      .loadElevationM(position)
-      .then((elevationM) => isCurrent && setLoaded({ position, elevationM }));
-    return () => void (isCurrent = false);
-  }, [terrain, position]);
-  return loaded?.position === position ? loaded.elevationM : undefined;
-}
-
 /** Everything over one point of the map, from the ground up. */
 export function AirspaceSheet({ position, ...sheetProps }: AirspaceSheetProps) {
   const format = useFormatter();
@@ -52,13 +39,13 @@ export function AirspaceSheet({ position, ...sheetProps }: AirspaceSheetProps) {
   const flightState = useRecording((recording) => recording.flightState);
   const airspaceIndex = useHazards((hazards) => hazards.airspaces);
   const areaIndex = useSensitiveAreas((areas) => areas.index);
-  const groundElevationM = useGroundElevationM(position);
+  const groundElevationM = useElevationM(position);
   const airspaces = useMemo(() => listAreasAt(airspaceIndex, position), [airspaceIndex, position]);
   const areas = useMemo(() => listAreasAt(areaIndex, position), [areaIndex, position]);
 
   const own = flightState && createOwnMotion(flightState, qnh.hpa);
   const ownAltitudeMslM = own?.altitudeMslM ?? null;
-  const datum = { qnhHpa: own?.qnhHpa ?? qnh.hpa, groundElevationM: groundElevationM ?? null };
+  const datum = { qnhHpa: own?.qnhHpa ?? qnh.hpa, groundElevationM };
   const stack = stackAirspaces(
     airspaces.filter((airspace) => !isInformationSector(airspace)),
     datum
@@ -96,7 +83,7 @@ export function AirspaceSheet({ position, ...sheetProps }: AirspaceSheetProps) {
         </RowGroup>
       )}
       {stack.length > 0 && (
-        <Card style={{ gap: 0, paddingBottom: 0 }}>
+        <Card style={styles.chart}>
           <AppText variant="caption" color="secondary">
             {t('hazards.stack.chartTitle', { unit: format.getSymbol('altitude') })}
           </AppText>
@@ -107,7 +94,7 @@ export function AirspaceSheet({ position, ...sheetProps }: AirspaceSheetProps) {
           />
         </Card>
       )}
-      {groundElevationM === null && stack.some(({ isEstimated }) => isEstimated) && (
+      {stack.some(({ isEstimated }) => isEstimated) && (
         <Notice tone="caution" message={t('hazards.stack.unknownTerrain')} />
       )}
       <Section footnote={t('hazards.stack.footnote')}>
@@ -127,3 +114,5 @@ export function AirspaceSheet({ position, ...sheetProps }: AirspaceSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ chart: { gap: 0, paddingBottom: 0 } });

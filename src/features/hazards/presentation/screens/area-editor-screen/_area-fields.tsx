@@ -14,7 +14,7 @@ import {
   MAX_AREA_NOTE_LENGTH,
   type SensitiveAreaBody,
 } from '../../../domain/sensitive-area';
-import type { AreaFormValues } from './_area-form';
+import type { AreaFormValues } from '../../area-form';
 
 const SHAPE_TYPES = ['circle', 'polygon'] as const;
 

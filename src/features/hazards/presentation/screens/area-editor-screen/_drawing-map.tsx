@@ -13,8 +13,9 @@ import { t } from '@/core/i18n/translate';
 import type { MapLayer } from '@/core/platform/map/map-scene';
 import type { MapHandle } from '@/core/platform/map/map-view';
 import { useTheme } from '@/core/theme/theme';
-import { radii, sizes, spacing } from '@/core/theme/tokens';
+import { hues, radii, sizes, spacing } from '@/core/theme/tokens';
 import { BaseMap } from '@/features/map/presentation/components/base-map';
+import { useRecording } from '@/features/recording/presentation/recording-context';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 
 import {
@@ -27,7 +28,7 @@ import {
 import { getAreaColor } from '../../hazard-styles';
 import { createAreaShapes } from '../../layers/area-shapes';
 import { useStartCamera } from '../../use-start-camera';
-import { type AreaFormValues, createRadiusSchema } from './_area-form';
+import { type AreaFormValues, createRadiusSchema } from '../../area-form';
 
 const HANDLE_SIZE = 14;
 /** An imported outline can have hundreds of corners; only the last ones get a dot. */
@@ -51,14 +52,23 @@ function createDraftLayer(
       : {
           lines: ring.length > 1 ? [{ id: 'edge', points: ring, stroke: { color, width: 2 } }] : [],
         };
-  const markers = handles
-    .slice(-MAX_HANDLE_COUNT)
-    .map((position, index) => ({
-      id: `handle-${index}`,
-      position,
-      symbol: { kind: 'dot' as const, color, size: HANDLE_SIZE },
-    }));
+  const markers = handles.slice(-MAX_HANDLE_COUNT).map((position, index) => ({
+    id: `handle-${index}`,
+    position,
+    symbol: { kind: 'dot' as const, color, size: HANDLE_SIZE },
+  }));
   return { id: 'draft', ...outline, markers };
+}
+
+function useOwnPositionLayer(): MapLayer {
+  const position = useRecording(({ flightState }) => flightState?.position);
+  const symbol = { kind: 'dot', color: hues.blue, size: HANDLE_SIZE } as const;
+  return {
+    id: 'own-position',
+    markers: position && [
+      { id: 'own-dot', position, symbol, accessibilityLabel: t('map.ownPosition') },
+    ],
+  };
 }
 
 /** A tap sets the circle's centre, or adds a corner to the polygon. */
@@ -91,6 +101,8 @@ export function DrawingMap({ control, savedShape }: DrawingMapProps) {
     ];
   }, [isCircle, cornerPositions, centerPosition, radius, format, isDark]);
 
+  const ownLayer = useOwnPositionLayer();
+
   function addPoint(position: LatLon): void {
     if (isCircle) center.field.onChange(position);
     else if (cornerPositions.length < MAX_CORNER_COUNT)
@@ -105,7 +117,7 @@ export function DrawingMap({ control, savedShape }: DrawingMapProps) {
     <View style={styles.map}>
       <BaseMap
         ref={setMap}
-        layers={layers}
+        layers={[ownLayer, ...layers]}
         insets={MAP_INSETS}
         initialCamera={camera}
         accessibilityLabel={t('hazards.editor.mapLabel')}

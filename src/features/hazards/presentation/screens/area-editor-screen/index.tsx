@@ -23,7 +23,7 @@ import { useFormatter } from '@/features/settings/presentation/settings-context'
 import type { SensitiveArea } from '../../../domain/sensitive-area';
 import { useHazardsFeature } from '../../hazards-context';
 import { AreaFields } from './_area-fields';
-import { createAreaFormSchema, createAreaFormValues } from './_area-form';
+import { createAreaFormSchema, createAreaFormValues } from '../../area-form';
 import { DrawingMap } from './_drawing-map';
 
 export function NewAreaScreen() {

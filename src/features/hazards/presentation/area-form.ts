@@ -12,7 +12,7 @@ import {
   MIN_CORNER_COUNT,
   MINIMUM_HEIGHT_RANGE_M,
   type SensitiveAreaBody,
-} from '../../../domain/sensitive-area';
+} from '../domain/sensitive-area';
 
 export function createRadiusSchema(format: Formatter) {
   return createQuantitySchema(format, 'altitude', AREA_RADIUS_RANGE_M);

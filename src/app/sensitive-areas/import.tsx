@@ -1,0 +1,1 @@
+export { PlaceImportScreen as default } from '@/features/hazards/presentation/screens/place-import-screen';
