@@ -30,8 +30,8 @@ export function createAccountDependencies(resources: AccountResources) {
   const qnh = createQnhFeature(context);
   const weather = createWeatherFeature(context, { qnh });
   const balloons = createBalloonsFeature(context, { settings, flight });
-  const hazards = createHazardsFeature(context);
-  const traffic = createTrafficFeature(context, { settings });
+  const hazards = createHazardsFeature(context, { waypoints });
+  const traffic = createTrafficFeature(context, { settings, balloons });
   const offline = createOfflineFeature(context, { terrain, hazards });
   const recording = createRecordingFeature(context, { terrain, flight, qnh }, [
     weather.inputProvider,

@@ -5,7 +5,7 @@ import type { AccountContext } from '../account-context';
 
 export function createWaypointsFeature({ platform, createRecordRepository }: AccountContext) {
   const repository = createSyncedWaypointRepository(createRecordRepository, platform.clock);
-  return { store: createWaypointStore(repository, platform) };
+  return { repository, store: createWaypointStore(repository, platform) };
 }
 
 export type WaypointsFeature = ReturnType<typeof createWaypointsFeature>;
