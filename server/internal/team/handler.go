@@ -3,6 +3,7 @@ package team
 import (
 	"context"
 	"errors"
+	"net/http"
 
 	"github.com/gin-gonic/gin"
 
@@ -70,6 +71,8 @@ func (h *Handler) LeaveCurrentTeam(ctx context.Context, _ LeaveCurrentTeamReques
 // openSocket implements GET /team. A strict handler has no access to the connection.
 func (h *Handler) openSocket(c *gin.Context) {
 	caller, addressKey := httpserver.GetCaller(c), httpserver.GetClientKey(c)
+	// The upgrader writes the response itself; this status is for the log and the metrics.
+	c.Status(http.StatusSwitchingProtocols)
 	accepted, err := socket.Upgrade(c.Writer, c.Request)
 	if err != nil {
 		httpserver.WriteError(c, apierror.New(api.ErrorCodeInvalidRequest, "%s", err))

@@ -139,8 +139,8 @@ func (h *Hub) serve(accepted *socket.Socket, caller httpserver.Caller, addressKe
 		go c.run()
 		return
 	}
-	clients := append(h.clientsByAccount[c.AccountID], c)
-	h.clientsByAccount[c.AccountID] = clients
+	h.clientsByAccount[c.AccountID] = append(h.clientsByAccount[c.AccountID], c)
+	clients := h.clientsByAccount[c.AccountID]
 	for _, surplus := range clients[:max(0, len(clients)-maxSocketsPerAccount)] {
 		surplus.socket.Close(websocket.ClosePolicyViolation)
 	}

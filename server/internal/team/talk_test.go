@@ -165,3 +165,20 @@ func TestTalkLeavesNothingInRedis(t *testing.T) {
 	pilot.expectTalkEnd()
 	assert.Empty(t, f.Redis.ListKeys(t))
 }
+
+func TestContinuingTalkRestoresALostLease(t *testing.T) {
+	t.Parallel()
+	f := startTeam(t, nil)
+	pilot := f.join(f.Server, f.pilot)
+	pilot.startTalk(1)
+	require.NoError(t, f.Redis.Client.Del(t.Context(), f.Redis.ListKeys(t)...).Err())
+
+	// A renewal has a short timeout, so one may fail on a busy machine.
+	for sequence := uint16(0); sequence < 500 && len(f.Redis.ListKeys(t)) == 0; sequence += 20 {
+		f.Clock.Advance(2 * time.Second)
+		pilot.sendAudio(1, sequence)
+		pilot.flush()
+	}
+
+	assert.Equal(t, []string{f.Redis.Prefix + "team-floor:" + f.team.ID}, f.Redis.ListKeys(t))
+}
