@@ -1,4 +1,5 @@
 import type { LatLon } from '@/core/geo/coordinates';
+import { computeDistanceM } from '@/core/geo/great-circle';
 
 export const MAX_WAYPOINT_NAME_LENGTH = 40;
 
@@ -20,4 +21,11 @@ export function findUnusedName(
   let number = 1;
   while (usedNames.has(formatName(number))) number += 1;
   return formatName(number);
+}
+
+export function sortByDistance(waypoints: readonly Waypoint[], origin: LatLon): Waypoint[] {
+  return waypoints
+    .map((waypoint) => ({ waypoint, distanceM: computeDistanceM(origin, waypoint.position) }))
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .map(({ waypoint }) => waypoint);
 }

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { latLonSchema } from '@/core/geo/coordinates-schema';
+import { HOUR_MS, SECOND_MS } from '@/core/units/time-format';
 import { WEATHER_MODEL_IDS } from '@/features/weather/domain/forecast/forecast';
+
+/** Long enough for a delayed launch, and short enough that the next day starts with a clear map. */
+const PLAN_RETENTION_MS = 6 * HOUR_MS;
 
 const trajectoryPlanSchema = z.object({
   launchPosition: latLonSchema,
@@ -36,3 +40,11 @@ export const plannedTrajectorySchema = z.object({
 export type TrajectoryPlan = Readonly<z.infer<typeof trajectoryPlanSchema>>;
 export type ModelPath = Readonly<z.infer<typeof modelPathSchema>>;
 export type PlannedTrajectory = Readonly<z.infer<typeof plannedTrajectorySchema>>;
+
+export function getPlanEndMs({ startAtMs, durationS }: TrajectoryPlan): number {
+  return startAtMs + durationS * SECOND_MS;
+}
+
+export function isPlanExpired(plan: TrajectoryPlan, nowMs: number): boolean {
+  return nowMs > getPlanEndMs(plan) + PLAN_RETENTION_MS;
+}
