@@ -48,7 +48,7 @@ export const prediction = {
   },
   layers: {
     title: 'Prediction',
-    showCourseTicks: { title: 'Course line', subtitle: 'A tick every 5 minutes' },
+    showCourseTicks: { title: 'Time ticks', subtitle: 'Along the heading line' },
     showDriftEnvelope: { title: 'Drift by height', subtitle: 'The next 30 minutes' },
     showLandingPrediction: { title: 'Landing', subtitle: 'Point and area, in a descent' },
     showPlannedTrajectory: { title: 'Trajectory', subtitle: 'As planned before the flight' },
@@ -56,12 +56,10 @@ export const prediction = {
   trajectory: {
     title: 'Trajectory',
     map: 'Map of the trajectory',
-    fit: 'Show the whole trajectory',
     plan: 'Plan a trajectory',
     edit: 'Edit trajectory',
     keep: 'Keep on map',
-    kept: 'On your map',
-    keptMessage: 'The trajectory is on the Map tab and in the briefing',
+    kept: 'Kept · open the map',
     clear: 'Clear trajectory',
     cleared: 'Trajectory cleared',
     end: 'End of the trajectory',
@@ -74,10 +72,10 @@ export const prediction = {
       'Uses the forecast for the launch point all the way. Terrain and airspace along the path are not checked.',
     launch: {
       title: 'Launch',
-      label: 'Launch point',
+      label: 'From',
+      marker: 'Launch point',
       here: 'My position',
       point: 'Point on the map',
-      pointHint: 'Tap the map to move it',
       hint: 'Tap the map to launch from there.',
     },
     start: {
@@ -94,12 +92,12 @@ export const prediction = {
     profile: {
       title: 'Climb profile',
       chart: 'Planned height by time, up to {height}',
-      stage: '{from}–{to}',
-      stageLabel: 'From {from}: {height}',
-      stages: 'Part of the flight',
+      previous: 'Earlier part of the flight',
+      next: 'Later part of the flight',
       lower: 'Lower',
       higher: 'Higher',
-      footnote: 'Heights in {unit} above the launch point. Climbs and descends at {rate}.',
+      footnote:
+        'Tap a part of the flight, then set its height above the launch point. Climbs and descents are at {rate}.',
     },
     models: {
       title: 'Models',
@@ -114,7 +112,7 @@ export const prediction = {
     },
     loading: 'Fetching the forecast',
     failed: 'No forecast for this place',
-    stale: 'Could not refresh. This uses the forecast fetched {age}.',
+    stale: 'The forecast could not be refreshed, so this uses the last one fetched.',
     uncovered: {
       title: 'No wind forecast for this time',
       message: 'Choose an earlier start or a shorter flight.',

@@ -46,7 +46,10 @@ function mergeBins(previous: WindBin, latest: WindBin): WindBin {
 }
 
 /** Adds the velocity of an airborne balloon. A state without a new fix changes nothing. */
-export function updateMeasuredWind(wind: MeasuredWind, flightState: Pick<FlightState, 'fixAtMs' | 'referenceAltitudeMslM' | 'velocity'>): MeasuredWind {
+export function updateMeasuredWind(
+  wind: MeasuredWind,
+  flightState: Pick<FlightState, 'fixAtMs' | 'referenceAltitudeMslM' | 'velocity'>
+): MeasuredWind {
   const { fixAtMs, referenceAltitudeMslM: altitudeMslM, velocity } = flightState;
   if (fixAtMs === wind.lastFixAtMs || altitudeMslM === null) return wind;
   const weightS = (fixAtMs - wind.lastFixAtMs) / 1000;

@@ -15,6 +15,7 @@ const trajectoryPlanSchema = z.object({
   durationS: z.number().positive(),
   /** Heights above the launch point, one for each equal part of the duration. */
   stageHeightsM: z.array(z.number()).min(1).readonly(),
+  comparesModels: z.boolean().optional(),
 });
 
 const modelPathSchema = z.object({

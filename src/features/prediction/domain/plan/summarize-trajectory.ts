@@ -1,5 +1,6 @@
 import type { LatLon } from '@/core/geo/coordinates';
 import { computeBearingDeg, computeDistanceM } from '@/core/geo/great-circle';
+import { WEATHER_MODEL_IDS } from '@/features/weather/domain/forecast/forecast';
 
 import type { ModelPath, PlannedTrajectory } from './planned-trajectory';
 
@@ -27,4 +28,23 @@ export function computeSpreadM({ path, otherPaths }: PlannedTrajectory): number 
   if (otherPaths.length === 0) return null;
   const ends = [path, ...otherPaths].map((modelPath) => summarizePath(modelPath).endPosition);
   return Math.max(...ends.flatMap((from) => ends.map((to) => computeDistanceM(from, to))));
+}
+
+/** Returns every model's path, finest model first. */
+export function listPaths({ path, otherPaths }: PlannedTrajectory): ModelPath[] {
+  const getRank = ({ model }: ModelPath) => WEATHER_MODEL_IDS.indexOf(model);
+  return [path, ...otherPaths].sort((first, second) => getRank(first) - getRank(second));
+}
+
+/** Whether both start at the same time and draw the same paths. */
+export function isSameTrajectory(first: PlannedTrajectory, second: PlannedTrajectory): boolean {
+  const serialize = ({ plan, path, otherPaths }: PlannedTrajectory) =>
+    JSON.stringify([
+      plan.startAtMs,
+      [path, ...otherPaths].map(({ model, points }) => [
+        model,
+        points.map(({ lat, lon }) => [lat, lon]),
+      ]),
+    ]);
+  return serialize(first) === serialize(second);
 }

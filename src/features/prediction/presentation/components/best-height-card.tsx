@@ -36,7 +36,11 @@ export function BestHeightCard() {
           {...formatRowHeight(row, format)}
         />
         <Figure label={t('prediction.target.miss')} {...format.range(best.missDistanceM)} />
-        <Figure label={t('prediction.target.time')} value={String(minuteCount)} unit={t('prediction.minuteSymbol')} />
+        <Figure
+          label={t('prediction.target.time')}
+          value={String(minuteCount)}
+          unit={t('prediction.minuteSymbol')}
+        />
       </FigureGrid>
     </Card>
   );

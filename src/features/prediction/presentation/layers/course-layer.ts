@@ -1,29 +1,27 @@
 import type { MapLayer } from '@/core/platform/map/map-scene';
 import { fixedColors } from '@/core/theme/tokens';
 import { formatDuration, SECOND_MS } from '@/core/units/time-format';
+import type { FlightState } from '@/features/flight/domain/estimation/flight-state';
 
-import type { CourseLine } from '../../domain/course-line';
+import { createCourseLine } from '../../domain/course-line';
 import { createTickMarker } from './tick-marker';
 
-export function createCourseLayer(course: CourseLine | null): MapLayer {
-  if (!course) return { id: 'course' };
+const TICK_MINUTES = [2, 5, 10, 15, 20, 30];
+
+/** The time ticks of the heading line, which is `lengthMinutes` long and drawn with the balloon. */
+export function createCourseLayer(
+  flightState: FlightState | null,
+  lengthMinutes: number
+): MapLayer {
+  const tickTimesS = TICK_MINUTES.filter((minutes) => minutes <= lengthMinutes).map(
+    (minutes) => minutes * 60
+  );
+  const course = flightState && createCourseLine(flightState, tickTimesS);
   return {
-    id: 'course',
-    lines: [
-      {
-        id: 'line',
-        points: [course.start, ...course.ticks],
-        stroke: { color: fixedColors.ink, width: 2 },
-        outlineColor: fixedColors.white,
-      },
-    ],
-    markers: course.ticks.map((tick) =>
-      createTickMarker(
-        String(tick.elapsedS),
-        tick,
-        fixedColors.ink,
-        formatDuration(tick.elapsedS * SECOND_MS)
-      )
-    ),
+    id: 'course-ticks',
+    markers: course?.ticks.map((tick) => {
+      const label = formatDuration(tick.elapsedS * SECOND_MS);
+      return createTickMarker(String(tick.elapsedS), tick, fixedColors.ink, label);
+    }),
   };
 }

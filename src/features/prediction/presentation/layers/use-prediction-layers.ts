@@ -4,7 +4,6 @@ import type { MapLayer } from '@/core/platform/map/map-scene';
 import { useRecording } from '@/features/recording/presentation/recording-context';
 import { useFormatter, useSetting } from '@/features/settings/presentation/settings-context';
 
-import { createCourseLine } from '../../domain/course-line';
 import { NO_LANDING_PREDICTION } from '../../domain/predict-landing';
 import { usePlannedTrajectory, useSteering } from '../prediction-context';
 import { createBestRouteLayer } from './best-route-layer';
@@ -37,13 +36,12 @@ function useBestRouteLayer(): MapLayer {
 
 function useCourseLayer(): MapLayer {
   const [isShown] = useSetting('showCourseTicks');
-  const flightState = useRecording((recording) =>
-    isShown && recording.state.phase === 'airborne' ? recording.flightState : null
+  const [lineStyle] = useSetting('headingLineStyle');
+  const [lengthMinutes] = useSetting('headingLineMinutes');
+  const flightState = useRecording(({ state, flightState }) =>
+    isShown && lineStyle !== 'off' && state.phase === 'airborne' ? flightState : null
   );
-  return useMemo(
-    () => createCourseLayer(flightState && createCourseLine(flightState)),
-    [flightState]
-  );
+  return useMemo(() => createCourseLayer(flightState, lengthMinutes), [flightState, lengthMinutes]);
 }
 
 function useLandingLayer(): MapLayer {

@@ -1,6 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { computeSteering, type Steering, type SteeringRequest } from '../../domain/compute-steering';
+import {
+  computeSteering,
+  type Steering,
+  type SteeringRequest,
+} from '../../domain/compute-steering';
 
 export interface SteeringStoreState {
   /** Null until there is a position. */

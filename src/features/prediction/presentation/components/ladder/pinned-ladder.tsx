@@ -35,7 +35,12 @@ export function PinnedLadder({ steering, maxHeight }: PinnedLadderProps) {
   const rows = selectNearbyRows(steering, rowCount).reverse();
   return (
     <InstrumentPanel style={styles.panel}>
-      <AltitudeRail steering={steering} rows={rows} rowHeight={ROW_HEIGHT} markerSize={MARKER_SIZE} />
+      <AltitudeRail
+        steering={steering}
+        rows={rows}
+        rowHeight={ROW_HEIGHT}
+        markerSize={MARKER_SIZE}
+      />
       <Column>
         {rows.map((row, index) => (
           <Row key={index} gap="xxs" justify="flex-end" style={[styles.row, row.isBest && bestRow]}>

@@ -57,7 +57,12 @@ export function TurnArrow({ steering, row, width, height }: TurnArrowProps) {
         ) : (
           <Polygon
             {...paint}
-            points={createArrowPoints(x, y, direction * Math.max(MIN_ARROW_LENGTH, length), thickness)}
+            points={createArrowPoints(
+              x,
+              y,
+              direction * Math.max(MIN_ARROW_LENGTH, length),
+              thickness
+            )}
           />
         ))}
       {turnDeg !== 0 && (

@@ -102,7 +102,12 @@ export function WindLadder({ steering, rowHeight }: WindLadderProps) {
         <Heading text={t('prediction.ladder.age')} style={styles.source} />
       </Row>
       <Row align="flex-start">
-        <AltitudeRail steering={steering} rows={rows} rowHeight={rowHeight} markerSize={MARKER_SIZE} />
+        <AltitudeRail
+          steering={steering}
+          rows={rows}
+          rowHeight={rowHeight}
+          markerSize={MARKER_SIZE}
+        />
         <Column grow role="list" aria-label={t('prediction.ladder.title')}>
           {rows.map((row, index) => (
             <LadderRow

@@ -1,0 +1,1 @@
+export { TrajectoryScreen as default } from '@/features/prediction/presentation/screens/trajectory-screen';
