@@ -43,7 +43,7 @@ export function createAccountDependencies(resources: AccountResources) {
   hazards.followRecorder(recording.recorder);
   traffic.followRecorder(recording.recorder);
   offline.followRecorder(recording.recorder);
-  const prediction = createPredictionFeature(context);
+  const prediction = createPredictionFeature(context, { settings, waypoints, weather, recording });
   const logbook = createLogbookFeature(context, { flight, balloons });
   // Before the warnings, so that the microphone is released when a serious one sounds.
   const team = createTeamFeature(context, { recording });

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@/core/units/time-format';
 import type { FlightRepository } from '@/features/flight/domain/flight-repository';
+import { rebuildMeasuredWind } from '@/features/prediction/domain/rebuild-measured-wind';
 
 import type { RecordingProgress } from './apply-flight-events';
 import { createFlightComputerState, restoreCheckpoint } from './computer/flight-computer-state';
@@ -67,7 +68,7 @@ export function restoreRecording(
   const points = session.flight ? recordings.listPoints(session.flight.id).unwrapOr([]) : [];
   const orphanedFlights = findOrphanedFlights(recordings, flights, session);
   return {
-    computer,
+    computer: { ...computer, measuredWind: rebuildMeasuredWind(points) },
     session: { ...session, unsavedFlights: [...session.unsavedFlights, ...orphanedFlights] },
     liveTrack: points.reduce(appendToLiveTrack, EMPTY_LIVE_TRACK),
     isExpired: nowMs - (checkpoint?.savedAtMs ?? nowMs) > MAX_INTERRUPTION_MS[computer.phase],

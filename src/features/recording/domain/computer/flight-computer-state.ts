@@ -13,7 +13,7 @@ import { alertRecordSchema, EMPTY_WARNING_LIST } from '@/features/warnings/domai
 import { NO_HAZARD_EVALUATION } from './evaluate-hazards';
 import type { FlightComputerState } from './flight-computer-types';
 
-/** What survives a restart. The filters and the measured wind rebuild from the next fixes. */
+/** What survives a restart. Filters rebuild from new fixes, the wind from recorded points. */
 export const flightCheckpointSchema = z.object({
   version: z.literal(1),
   detection: detectionSchema,

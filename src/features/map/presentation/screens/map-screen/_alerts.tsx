@@ -7,6 +7,7 @@ import { useIsOnline } from '@/core/context/use-is-online';
 import { t } from '@/core/i18n/translate';
 import { HazardPills } from '@/features/hazards/presentation/components/hazard-pills';
 import { MapUnavailablePill } from '@/features/offline/presentation/components/map-unavailable-pill';
+import { TargetPill } from '@/features/prediction/presentation/components/target-pill';
 import { RecordingPills } from '@/features/recording/presentation/components/recording-pills';
 import { useRecording } from '@/features/recording/presentation/recording-context';
 import { NoticeBanner } from '@/features/team/presentation/components/notice-banner';
@@ -14,8 +15,13 @@ import { TrafficPill } from '@/features/traffic/presentation/components/traffic-
 import { WarningBanner } from '@/features/warnings/presentation/components/warning-banner';
 import { QnhFallbackPill } from '@/features/weather/presentation/components/qnh-field';
 
+interface AlertsProps {
+  readonly showsStatus: boolean;
+  readonly onOpenTarget: () => void;
+}
+
 /** The warning banner, or else the standing conditions, directly under the instruments. */
-export function Alerts({ showsStatus }: { readonly showsStatus: boolean }) {
+export function Alerts({ showsStatus, onOpenTarget }: AlertsProps) {
   const isOnline = useIsOnline();
   const hasWarning = useRecording(({ warnings }) => warnings.length > 0);
   return (
@@ -25,6 +31,7 @@ export function Alerts({ showsStatus }: { readonly showsStatus: boolean }) {
       {showsStatus && !hasWarning && (
         <Row wrap gap="xs" style={styles.pills}>
           <RecordingPills />
+          <TargetPill onPress={onOpenTarget} />
           <QnhFallbackPill />
           <HazardPills />
           <MapUnavailablePill />

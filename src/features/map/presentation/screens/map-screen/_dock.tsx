@@ -1,3 +1,4 @@
+import Compass from 'lucide-react-native/icons/compass';
 import Layers from 'lucide-react-native/icons/layers';
 import { StyleSheet } from 'react-native';
 
@@ -15,6 +16,13 @@ export function Dock({ onOpenSheet }: { readonly onOpenSheet: (sheet: MapSheet) 
   return (
     <Row gap="md" style={styles.dock}>
       <RecordButton onStart={() => onOpenSheet({ type: 'arming' })} style={styles.button} />
+      <FlightButton
+        icon={Compass}
+        label={t('prediction.steerLabel')}
+        caption={t('prediction.steer')}
+        onPress={() => onOpenSheet({ type: 'steer' })}
+        style={styles.button}
+      />
       <FlightButton
         icon={CylinderIcon}
         label={t('balloons.gas.title')}

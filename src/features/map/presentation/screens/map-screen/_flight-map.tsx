@@ -5,6 +5,7 @@ import type { MapLayer } from '@/core/platform/map/map-scene';
 import type { MapInsets, MapViewport } from '@/core/platform/map/map-view';
 import { useHazardLayers } from '@/features/hazards/presentation/layers/use-hazard-layers';
 import { useAreaHitTest } from '@/features/hazards/presentation/use-area-hit-test';
+import { usePredictionLayers } from '@/features/prediction/presentation/layers/use-prediction-layers';
 import { useRecording } from '@/features/recording/presentation/recording-context';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 import { useMembersLayer } from '@/features/team/presentation/map/use-team-layers';
@@ -51,6 +52,7 @@ export function FlightMap(props: FlightMapProps) {
   const layers = [
     ...useHazardLayers(props.viewport),
     ...useLiveTrackLayers(),
+    ...usePredictionLayers(),
     useWaypointLayer(openWaypoint),
     useTrafficLayer(props.viewport, () => props.onOpenSheet({ type: 'traffic' })),
     useMembersLayer(),

@@ -13,6 +13,7 @@ import { t } from '@/core/i18n/translate';
 import { hues } from '@/core/theme/tokens';
 import { DataStatusRow } from '@/features/hazards/presentation/components/data-status-row';
 import { HazardLegend } from '@/features/hazards/presentation/components/hazard-legend';
+import { PredictionLayersSection } from '@/features/prediction/presentation/components/prediction-layers-section';
 import { settingsSchema } from '@/features/settings/domain/settings';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 import { TrafficStatusRow } from '@/features/traffic/presentation/components/traffic-status';
@@ -57,6 +58,7 @@ export function LayersSheet(sheetProps: {
           ))}
         </RowGroup>
       </Section>
+      <PredictionLayersSection />
       <Section title={t('map.layers.trackColor')}>
         <SegmentedControl
           label={t('map.layers.trackColor')}

@@ -67,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     right: spacing.gutter,
     pointerEvents: 'box-none',
   },
-  top: { maxWidth: sizes.panelMaxWidth },
+  top: { bottom: DOCK_HEIGHT + spacing.md, maxWidth: sizes.panelMaxWidth },
   bottom: { bottom: spacing.gutter },
   passThrough: { pointerEvents: 'box-none' },
   hidden: { display: 'none' },

@@ -1,6 +1,8 @@
 import type { LatLon } from '@/core/geo/coordinates';
 import { GasSheet } from '@/features/balloons/presentation/components/gas/gas-sheet';
 import { AirspaceSheet } from '@/features/hazards/presentation/components/airspace-sheet';
+import { BestHeightCard } from '@/features/prediction/presentation/components/best-height-card';
+import { SteerSheet } from '@/features/prediction/presentation/components/steer-sheet';
 import { ArmingSheet } from '@/features/recording/presentation/components/arming-sheet';
 import { LandHereButton } from '@/features/team/presentation/components/land-here-button';
 import { MessagesSheet } from '@/features/team/presentation/components/messages-sheet';
@@ -8,11 +10,13 @@ import { TrafficSheet } from '@/features/traffic/presentation/components/traffic
 import { WaypointSheet } from '@/features/waypoints/presentation/components/waypoint-sheet';
 
 import { LayersSheet } from './_layers-sheet';
+import { useWaypointEditing } from './_use-waypoint-editing';
 
 export type MapSheet =
   | { readonly type: 'arming' }
   | { readonly type: 'gas' }
   | { readonly type: 'layers' }
+  | { readonly type: 'steer' }
   | { readonly type: 'messages' }
   | { readonly type: 'traffic' }
   | { readonly type: 'airspace'; readonly position: LatLon }
@@ -22,18 +26,35 @@ interface MapSheetsProps {
   readonly sheet: MapSheet;
   /** A sheet that can open in flight stays below this, clear of the instruments. */
   readonly topInset: number;
+  readonly mapCenter: LatLon;
+  readonly onOpenSheet: (sheet: MapSheet) => void;
   readonly onClose: () => void;
 }
 
-export function MapSheets({ sheet, topInset, onClose }: MapSheetsProps) {
+export function MapSheets({ sheet, topInset, mapCenter, onOpenSheet, onClose }: MapSheetsProps) {
+  const { openWaypoint, addAndOpenWaypoint } = useWaypointEditing(onOpenSheet);
   switch (sheet.type) {
     case 'arming':
       return <ArmingSheet onClose={onClose} />;
+    case 'steer':
+      return (
+        <SteerSheet
+          topInset={topInset}
+          onClose={onClose}
+          onAddWaypoint={() => addAndOpenWaypoint(mapCenter)}
+          onOpenWaypoint={openWaypoint}
+        />
+      );
     case 'waypoint':
       return (
         <WaypointSheet
           waypointId={sheet.waypointId}
-          renderExtras={(waypoint) => <LandHereButton waypoint={waypoint} />}
+          renderExtras={(waypoint) => (
+            <>
+              {waypoint.isActive && <BestHeightCard />}
+              <LandHereButton waypoint={waypoint} />
+            </>
+          )}
           topInset={topInset}
           onClose={onClose}
         />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { MapViewport } from '@/core/platform/map/map-view';
+import { useSteeringUpdates } from '@/features/prediction/presentation/use-steering-updates';
 import { TeamMapControls } from '@/features/team/presentation/components/team-map-controls';
 
 import { Alerts } from './_alerts';
@@ -10,6 +11,7 @@ import { FlightMap } from './_flight-map';
 import { Instruments } from './_instruments';
 import { MapLayout, useMapLayout } from './_map-layout';
 import { type MapSheet, MapSheets } from './_map-sheets';
+import { SteeringAids } from './_steering-aids';
 import { useMapCamera } from './_use-map-camera';
 
 /** A fix re-renders the map and the fields that show it, never this component. */
@@ -18,6 +20,8 @@ export function PilotView() {
   const camera = useMapCamera();
   const [sheet, setSheet] = useState<MapSheet | null>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const openSteerSheet = () => setSheet({ type: 'steer' });
+  useSteeringUpdates();
 
   return (
     <MapLayout
@@ -33,7 +37,12 @@ export function PilotView() {
       }
       instruments={<Instruments />}
       hidesInstruments={sheet?.type === 'arming'}
-      alerts={<Alerts showsStatus={sheet === null} />}
+      alerts={
+        <>
+          <Alerts showsStatus={sheet === null} onOpenTarget={openSteerSheet} />
+          {sheet === null && <SteeringAids onPress={openSteerSheet} />}
+        </>
+      }
       controls={
         <>
           <TeamMapControls onOpenMessages={() => setSheet({ type: 'messages' })} />
@@ -43,7 +52,13 @@ export function PilotView() {
       dock={<Dock onOpenSheet={setSheet} />}
       sheet={
         sheet && (
-          <MapSheets sheet={sheet} topInset={layout.sheetTopInset} onClose={() => setSheet(null)} />
+          <MapSheets
+            sheet={sheet}
+            mapCenter={viewport?.center ?? camera.initialCamera.center}
+            onOpenSheet={setSheet}
+            topInset={layout.sheetTopInset}
+            onClose={() => setSheet(null)}
+          />
         )
       }
     />
