@@ -17,7 +17,7 @@ scene('weather forecast', async ({ openClient, capture }) => {
   await capture('weather-slots');
   await scrollToHeading(page, 'Conditions');
   await capture('weather-conditions');
-  await scrollToHeading(page, 'Sun');
+  await scrollToHeading(page, 'Daylight');
   await capture('weather-sun');
 
   await page.getByRole('button', { name: /^Weather model/ }).click();
@@ -26,6 +26,12 @@ scene('weather forecast', async ({ openClient, capture }) => {
 
   await page.getByRole('button', { name: 'Your limits' }).click();
   await capture('weather-limits');
+  await page.getByRole('textbox', { name: 'Highest gusts' }).fill('5');
+  await page.getByRole('textbox', { name: 'Highest wind aloft' }).fill('9');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText(/past your limits/)).toBeVisible();
+  await scrollToHeading(page, 'Next flying slots');
+  await capture('weather-past-limits');
 });
 
 scene('weather in flight and offline', async ({ openClient, capture }) => {

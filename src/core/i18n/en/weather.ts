@@ -51,7 +51,7 @@ export const weather = {
   },
   borrowedVisibility: 'Visibility is from {lender}, as {model} has none.',
   attribution: 'Weather data by Open-Meteo.com',
-  licence: 'Forecasts are licensed CC BY 4.0, those of UKMO CC BY-SA 4.0.',
+  licence: 'Licensed CC BY 4.0; UKMO data CC BY-SA 4.0.',
   responsibility: 'A forecast is an aid. The decision to fly is yours.',
   place: {
     title: 'Place',
@@ -95,7 +95,7 @@ export const weather = {
   },
   notices: {
     outdated: 'Not up to date',
-    lastFetch: 'This is the last forecast, fetched {age}.',
+    lastFetch: 'Showing the forecast from {age}.',
     elsewhere: 'It was fetched for a place {distance} away.',
     otherModel: '{chosen} has no forecast here, so {shown} is shown.',
   },
@@ -124,8 +124,8 @@ export const weather = {
   },
   slots: {
     title: 'Next flying slots',
-    morning: '{day} morning',
-    evening: '{day} evening',
+    morning: 'Morning · {day}',
+    evening: 'Evening · {day}',
     pastLimit: 'past your limit',
     pastLimitCount: {
       one: '1 value is past your limits.',
@@ -133,7 +133,7 @@ export const weather = {
     },
     unknown: 'A dash means that the model has no value.',
     reference:
-      'Wind is from, in degrees {north}. Gusts and rain are for the hour before. Spread is temperature minus dew point.',
+      'Directions are where the wind comes from, in degrees {north}. Gusts and rain are for the hour before. Spread is temperature minus dew point.',
   },
   limits: {
     title: 'Your limits',
@@ -166,7 +166,7 @@ export const weather = {
     noTaf: 'No airport within 100 km has a TAF.',
   },
   sun: {
-    title: 'Sun · {day}',
+    title: 'Daylight · {day}',
     dawn: 'First light',
     sunrise: 'Sunrise',
     sunset: 'Sunset',

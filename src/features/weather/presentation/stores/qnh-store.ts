@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type AppError, createAppError } from '@/core/errors/app-error';
+import type { LatLon } from '@/core/geo/coordinates';
 import type { Clock } from '@/core/platform/clock';
 import type { StoredValue } from '@/core/storage/stored-value';
 
@@ -18,7 +19,10 @@ export const manualQnhSchema = z.object({
   enteredAtMs: z.number(),
 });
 
-export type AutomaticQnhSources = Pick<QnhSources, 'reports' | 'forecast'>;
+export interface AutomaticQnhSources extends Pick<QnhSources, 'reports' | 'forecast'> {
+  /** What the reports were fetched for. It stands in for the position until there is a fix. */
+  readonly reportsPosition: LatLon | null;
+}
 export type QnhSituation = Pick<QnhSources, 'position' | 'recorder'>;
 
 export interface QnhStoreState {
@@ -42,14 +46,15 @@ function getDisplayKey(qnh: Qnh): string {
 }
 
 export function createQnhStore(storedEntry: StoredValue<ManualQnh>, clock: Clock): QnhStore {
-  let sources: Omit<QnhSources, 'nowMs'> = {
+  let sources: Omit<QnhSources, 'nowMs'> & AutomaticQnhSources = {
     manual: storedEntry.get(),
     reports: [],
     forecast: null,
+    reportsPosition: null,
     position: null,
     recorder: { isAirborne: false, lastLandingAtMs: null, lastStopAtMs: null },
   };
-  const selectCurrent = () => selectQnh({ ...sources, nowMs: clock.nowMs() });
+  const selectCurrent = () => selectQnh({ ...sources, position: sources.position ?? sources.reportsPosition, nowMs: clock.nowMs() });
 
   return createStore<QnhStoreState>((set, get) => {
     function updateSources(changes: Partial<typeof sources>): Qnh {

@@ -19,7 +19,7 @@ export function Attribution() {
         onPress={() => void links.openBrowser(ATTRIBUTION_URL).orTee(showFailure)}
       />
       <AppText variant="footnote" color="secondary" align="center">
-        {t('weather.licence')} {t('weather.responsibility')}
+        {`${t('weather.licence')}\n${t('weather.responsibility')}`}
       </AppText>
     </Column>
   );

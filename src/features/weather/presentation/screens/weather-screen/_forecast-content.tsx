@@ -46,8 +46,6 @@ export function ForecastContent({ view, airportState }: ForecastContentProps) {
       <Column gap="sm">
         <SurfaceCard view={view} />
         <HourStrip view={view} />
-      </Column>
-      <WindSection view={view} showsMeasuredWind={isHere && view.timeMs === view.nowMs} />
       <Row gap="sm">
         <Button
           icon={Route}
@@ -64,6 +62,8 @@ export function ForecastContent({ view, airportState }: ForecastContentProps) {
           onPress={briefing.share}
         />
       </Row>
+      </Column>
+      <WindSection view={view} showsMeasuredWind={isHere && view.timeMs === view.nowMs} />
       <SlotsSection view={view} />
       <Section title={t('weather.conditions')} footnote={describeVisibilitySource(view.forecast)}>
         <Card>

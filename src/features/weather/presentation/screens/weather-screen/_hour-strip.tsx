@@ -17,6 +17,8 @@ import { describeWind, formatDayTime } from '../../weather-format';
 import type { WeatherView } from '../../weather-view';
 
 const HOUR_WIDTH = 54;
+/** The hours that stay visible before the chosen one. */
+const LEADING_HOUR_COUNT = 2;
 
 /** Chooses the forecast hour, and shows each hour's surface wind. */
 export function HourStrip({ view }: { readonly view: WeatherView }) {
@@ -27,8 +29,8 @@ export function HourStrip({ view }: { readonly view: WeatherView }) {
   const selectedIndex = timesMs.indexOf(view.timeMs);
 
   useEffect(() => {
-    if (selectedIndex >= 0)
-      list.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
+    const offset = Math.max(0, selectedIndex - LEADING_HOUR_COUNT) * HOUR_WIDTH;
+    list.current?.scrollToOffset({ offset });
   }, [selectedIndex]);
 
   return (

@@ -58,13 +58,14 @@ export function WindSection({ view, showsMeasuredWind }: WindSectionProps) {
     <Section title={t('weather.chart.title')} footnote={describeWindReference(view)}>
       <Card>
         <WindProfileChart view={view} levels={levels} measured={measured} />
-        <Row wrap gap="md" style={styles.legend}>
+        <Row wrap style={styles.legend}>
           <LegendEntry color={colors.accent} label={modelName} />
           {view.otherForecasts.length > 0 && (
             <LegendEntry color={colors.outline} label={t('weather.chart.otherModels')} />
           )}
           {measuredTimesMs.length > 0 && (
             <LegendEntry
+              isPoint
               color={fixedColors.dawn}
               label={t('weather.chart.measuredAge', {
                 age: formatAge(view.nowMs - Math.min(...measuredTimesMs)),
@@ -82,10 +83,16 @@ export function WindSection({ view, showsMeasuredWind }: WindSectionProps) {
   );
 }
 
-function LegendEntry({ color, label }: { readonly color: string; readonly label: string }) {
+interface LegendEntryProps {
+  readonly color: string;
+  readonly label: string;
+  readonly isPoint?: boolean;
+}
+
+function LegendEntry({ color, label, isPoint }: LegendEntryProps) {
   return (
     <Row gap="xs">
-      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <View style={[styles.swatch, isPoint && styles.point, { backgroundColor: color }]} />
       <AppText variant="footnote" color="secondary">
         {label}
       </AppText>
@@ -94,6 +101,7 @@ function LegendEntry({ color, label }: { readonly color: string; readonly label:
 }
 
 const styles = StyleSheet.create({
-  legend: { rowGap: spacing.xxs },
+  legend: { columnGap: spacing.md, rowGap: spacing.xxs },
   swatch: { width: spacing.gutter, height: 3, borderRadius: radii.round },
+  point: { width: spacing.sm, height: spacing.sm },
 });
