@@ -6,8 +6,8 @@ const nodeProject = {
   roots,
   moduleNameMapper,
   testEnvironment: 'node',
-  transform: { '\\.(ts|tsx|js)$': '@swc/jest' },
-  transformIgnorePatterns: ['/node_modules/(?!(flatbush|flatqueue)/)'],
+  transform: { '\\.(ts|tsx|m?js)$': '@swc/jest' },
+  transformIgnorePatterns: ['/node_modules/(?!(flatbush|flatqueue|d3-[a-z-]+|internmap)/)'],
 };
 
 module.exports = {

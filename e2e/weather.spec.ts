@@ -31,7 +31,10 @@ test('acceptance 12: the briefing PDF holds the wind table and the QNH', async (
 
   await expect.poll(async () => (await simulator.getOutputs()).sharedFiles).toHaveLength(1);
   const [file] = (await simulator.getOutputs()).sharedFiles;
-  expect(file).toMatchObject({ name: expect.stringMatching(/\.pdf$/), mimeType: 'application/pdf' });
+  expect(file).toMatchObject({
+    name: expect.stringMatching(/\.pdf$/),
+    mimeType: 'application/pdf',
+  });
   const pdf = await printToPdf(page, file?.html ?? '');
   await test.info().attach('briefing.pdf', { body: pdf, contentType: 'application/pdf' });
   const text = await readPdfText(pdf);

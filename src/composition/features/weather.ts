@@ -31,7 +31,12 @@ export function createWeatherFeature(
   const localStore = createLocalWeatherStore(repository, selectionStore, platform.clock);
 
   function updateQnhSources({ airportWeather, forecast }: LocalWeatherState): void {
-    qnh.store.getState().setAutomaticSources({ ...listAutomaticQnhSources(airportWeather, forecast), reportsPosition: airportWeather?.position ?? null });
+    qnh.store
+      .getState()
+      .setAutomaticSources({
+        ...listAutomaticQnhSources(airportWeather, forecast),
+        reportsPosition: airportWeather?.position ?? null,
+      });
   }
   updateQnhSources(localStore.getState());
   localStore.subscribe(updateQnhSources);

@@ -1,6 +1,11 @@
 import { createFakeApi } from '@dev/fakes/api/fake-api';
 import { createAirportReply, createForecastReply } from '@dev/fakes/api/fake-weather';
-import { createTestApp, disposeTestApps, flushPromises, type TestApp } from '@dev/fakes/api/test-app';
+import {
+  createTestApp,
+  disposeTestApps,
+  flushPromises,
+  type TestApp,
+} from '@dev/fakes/api/test-app';
 
 import type { LatLon } from '@/core/geo/coordinates';
 import { computeDestination } from '@/core/geo/great-circle';

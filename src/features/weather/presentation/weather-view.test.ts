@@ -34,7 +34,8 @@ function createView(changes: Partial<ApiSchemas['WeatherHour']> = {}): WeatherVi
 }
 
 describe('the slot table', () => {
-  const listRows = (view: WeatherView) => listSlotRows(view, { kind: 'morning', hoursMs: [NOW_MS] });
+  const listRows = (view: WeatherView) =>
+    listSlotRows(view, { kind: 'morning', hoursMs: [NOW_MS] });
   const listMarkedRows = (view: WeatherView) =>
     listRows(view).flatMap(({ label, cells }) => (cells[0]?.isPastLimit ? [label] : []));
 

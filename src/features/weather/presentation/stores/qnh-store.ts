@@ -54,7 +54,12 @@ export function createQnhStore(storedEntry: StoredValue<ManualQnh>, clock: Clock
     position: null,
     recorder: { isAirborne: false, lastLandingAtMs: null, lastStopAtMs: null },
   };
-  const selectCurrent = () => selectQnh({ ...sources, position: sources.position ?? sources.reportsPosition, nowMs: clock.nowMs() });
+  const selectCurrent = () =>
+    selectQnh({
+      ...sources,
+      position: sources.position ?? sources.reportsPosition,
+      nowMs: clock.nowMs(),
+    });
 
   return createStore<QnhStoreState>((set, get) => {
     function updateSources(changes: Partial<typeof sources>): Qnh {

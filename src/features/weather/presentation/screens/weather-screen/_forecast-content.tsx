@@ -46,22 +46,22 @@ export function ForecastContent({ view, airportState }: ForecastContentProps) {
       <Column gap="sm">
         <SurfaceCard view={view} />
         <HourStrip view={view} />
-      <Row gap="sm">
-        <Button
-          icon={Route}
-          label={t('weather.trajectory')}
-          style={styles.action}
-          onPress={() => router.push('/trajectory')}
-        />
-        <Button
-          icon={FileText}
-          variant="secondary"
-          label={t('weather.briefing.action')}
-          isBusy={briefing.isBusy}
-          style={styles.action}
-          onPress={briefing.share}
-        />
-      </Row>
+        <Row gap="sm">
+          <Button
+            icon={Route}
+            label={t('weather.trajectory')}
+            style={styles.action}
+            onPress={() => router.push('/trajectory')}
+          />
+          <Button
+            icon={FileText}
+            variant="secondary"
+            label={t('weather.briefing.action')}
+            isBusy={briefing.isBusy}
+            style={styles.action}
+            onPress={briefing.share}
+          />
+        </Row>
       </Column>
       <WindSection view={view} showsMeasuredWind={isHere && view.timeMs === view.nowMs} />
       <SlotsSection view={view} />
