@@ -1,5 +1,4 @@
-import { scaleLinear } from 'd3-scale';
-
+import { findPartitionIndex } from '@/core/collections/find-partition-index';
 import { computeTurnDeg } from '@/core/geo/angles';
 import type { LatLon } from '@/core/geo/coordinates';
 import type { FlightState } from '@/features/flight/domain/estimation/flight-state';
@@ -60,7 +59,11 @@ function getDirectedTrackDeg({ wind }: WindLadderRow): number | null {
 function findOwnRowIndex(flightState: FlightState, altitudesMslM: number[]): number | null {
   const { referenceAltitudeMslM, isAltitudeStale } = flightState;
   if (referenceAltitudeMslM === null || isAltitudeStale) return null;
-  return scaleLinear(altitudesMslM, altitudesMslM.keys()).clamp(true)(referenceAltitudeMslM);
+  const upperIndex = findPartitionIndex(altitudesMslM, (rowM) => rowM < referenceAltitudeMslM);
+  const [lowerM, upperM] = [altitudesMslM[upperIndex - 1], altitudesMslM[upperIndex]];
+  if (lowerM === undefined) return 0;
+  if (upperM === undefined) return upperIndex - 1;
+  return upperIndex - (upperM - referenceAltitudeMslM) / (upperM - lowerM);
 }
 
 /** Returns null when neither the terrain nor any altitude is known. */
