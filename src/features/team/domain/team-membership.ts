@@ -4,6 +4,7 @@ import { type AppError, createAppError } from '@/core/errors/app-error';
 import type { Clock } from '@/core/platform/clock';
 import { createObservable } from '@/core/platform/emitter';
 import type { StoredValue } from '@/core/storage/stored-value';
+import { SECOND_MS } from '@/core/units/time-format';
 
 import { type Team, TEAM_CODE_LENGTH } from './team';
 import type { ConnectionEvent, TeamConnection } from './team-connection';
@@ -105,10 +106,12 @@ export function createTeamMembership(dependencies: Dependencies) {
   function requestJoin(code: string): Promise<Result<void, AppError>> {
     // Ends an earlier attempt and any talk. After a refusal, the retry resumes the current team.
     connection.dropSocket();
-    return new Promise((resolve) => {
+    // Without a team, nothing else checks the attempt's deadline.
+    const timer = setInterval(() => connection.checkDeadlines(), SECOND_MS);
+    return new Promise<Result<void, AppError>>((resolve) => {
       resolveJoin = resolve;
       connection.connect(code);
-    });
+    }).finally(() => clearInterval(timer));
   }
 
   connection.subscribe(handleEvent);

@@ -11,6 +11,7 @@ import { useAsyncAction } from '@/core/errors/use-async-action';
 import { t } from '@/core/i18n/translate';
 import { useUser } from '@/features/account/presentation/account-context';
 import { SessionExpiredNotice } from '@/features/account/presentation/components/session-expired-notice';
+import { useProGate } from '@/features/subscription/presentation/use-pro-gate';
 
 import { ChaseIllustration } from '../../components/chase-illustration';
 import { JoinForm } from '../../components/join-form';
@@ -21,7 +22,8 @@ function CreateTeam() {
   const create = useTeam((team) => team.create);
   const requestPermissions = useTeamPermissions();
   const { isBusy, error, run } = useAsyncAction();
-  const createTeam = () => run(() => create().andTee(requestPermissions));
+  const runWithPro = useProGate();
+  const createTeam = () => runWithPro(() => run(() => create().andTee(requestPermissions)));
   return (
     <Section footnote={t('team.start.createFootnote')}>
       <Button icon={Plus} label={t('team.start.create')} isBusy={isBusy} onPress={createTeam} />
