@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppError } from '@/core/errors/app-error';
 import type { Unsubscribe } from '@/core/platform/common';
-
 import type { FlightRecord } from '@/features/flight/domain/flight';
 import type { FlightRepository } from '@/features/flight/domain/flight-repository';
 import type { TrackPoint } from '@/features/flight/domain/track-point';

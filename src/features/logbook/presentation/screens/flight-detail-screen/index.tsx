@@ -19,9 +19,9 @@ import { describeTimes } from '../../describe-times';
 import { createTrackScale } from '../../track-scale';
 import { useChartPoints } from '../../use-chart-points';
 import { EntrySections } from './_entry-sections';
+import { KeyFigures, PerformanceSection } from './_figures';
 import { FlightMap } from './_flight-map';
 import { HeaderActions } from './_header-actions';
-import { KeyFigures, PerformanceSection } from './_figures';
 import { RouteSection } from './_route-section';
 import { WindSection } from './_wind-section';
 

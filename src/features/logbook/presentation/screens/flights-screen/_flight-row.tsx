@@ -12,9 +12,9 @@ import { computeFlightDurationMs, type FlightRecord } from '@/features/flight/do
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 import { SyncBadge } from '@/features/sync/presentation/components/sync-badge';
 
+import { describeSites } from '../../../domain/describe-sites';
 import { FlightNotices } from '../../components/flight-notices';
 import { TrackThumbnail } from '../../components/track-thumbnail';
-import { describeSites } from '../../../domain/describe-sites';
 
 interface FlightRowProps {
   readonly flight: FlightRecord;
