@@ -1,4 +1,5 @@
 import { createSampleFiles } from '../dev/samples/sample-flights';
+import type { Device } from './support/client';
 import { expect, test } from './support/fixtures';
 import { armRecording, land, openTab, takeOff } from './support/flying';
 import { importFiles, openNewestFlight, pressInSheet } from './support/logbook';
@@ -8,6 +9,13 @@ const formatLocalTime = (time: string | undefined) =>
     timeZone: 'Europe/Berlin',
     timeStyle: 'short',
   });
+
+/** Imports a flight of 52 minutes on the open import screen, and shows it. */
+async function openSampleFlight(client: Device): Promise<void> {
+  await importFiles(client, createSampleFiles(1, Date.now()));
+  await client.reload('/flights');
+  await openNewestFlight(client.page);
+}
 
 test('acceptance 07: a saved flight exports as GPX with its point count and times', async ({
   openClient,
@@ -76,12 +84,23 @@ test('an entry and the opening balance add up in the header', async ({ openClien
   await expect(page.getByLabel('Hours: 401:15')).toBeVisible();
 });
 
+test('a corrected landing time shortens the flight', async ({ openClient }) => {
+  const client = await openClient({ path: '/flights/import' });
+  const { page } = client;
+  await openSampleFlight(client);
+
+  await pressInSheet(page, /^Correct times/);
+  await page.getByRole('radio', { name: 'Landing' }).click();
+  await page.getByRole('button', { name: '−1 min' }).click();
+  await page.getByRole('button', { name: 'Save the times' }).click();
+
+  await expect(page.getByLabel('Duration: 0:51 h')).toBeVisible();
+});
+
 test('a flight is split in two, and deleting one part asks first', async ({ openClient }) => {
   const client = await openClient({ path: '/flights/import' });
   const { page } = client;
-  await importFiles(client, createSampleFiles(1, Date.now()));
-  await client.reload('/flights');
-  await openNewestFlight(page);
+  await openSampleFlight(client);
 
   await pressInSheet(page, /^Correct times/);
   await page.getByRole('radio', { name: 'Split' }).click();
@@ -100,9 +119,7 @@ test('after the trial, a flight stays readable and exporting it opens the paywal
 }) => {
   const client = await openClient({ path: '/flights/import', entitlement: 'none' });
   const { page } = client;
-  await importFiles(client, createSampleFiles(1, Date.now()));
-  await client.reload('/flights');
-  await openNewestFlight(page);
+  await openSampleFlight(client);
 
   await page.getByRole('button', { name: 'Export flight' }).click();
 

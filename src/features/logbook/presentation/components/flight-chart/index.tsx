@@ -55,6 +55,7 @@ export function FlightChart(timeline: ChartTimeline) {
         label={t('logbook.chart.speed')}
         height={SPEED_CHART_HEIGHT}
         valueTickCount={2}
+        startsAtZero
         usesRamp={rampQuantity === 'speed'}
         readValue={(point) => format.convertForDisplay('speed', point.speedMps)}
       />

@@ -32,6 +32,7 @@ interface SeriesChartProps extends ChartTimeline {
   readonly valueTickCount: number;
   /** Fills the area under the line with the ramp that also colours the track. */
   readonly usesRamp: boolean;
+  readonly startsAtZero?: boolean;
   readonly readValue: ReadValue;
   readonly readGround?: ReadValue;
 }
@@ -46,7 +47,7 @@ export function SeriesChart(props: SeriesChartProps) {
   const gradientId = useId().replace(/\W/g, '');
   const values = listValues(points, readValue);
   const allValues = [...values, ...listValues(points, readGround)];
-  const lowest = Math.min(...allValues);
+  const lowest = props.startsAtZero ? 0 : Math.min(...allValues);
   const valueScale = scaleLinear([lowest, Math.max(lowest + 1, ...allValues)], [0, 1]).nice();
   const [bottom = 0, top = 1] = valueScale.domain();
   const times = [points[0]?.timeMs ?? 0, points.at(-1)?.timeMs ?? 0] as const;

@@ -7,7 +7,7 @@ import { Divider } from '@/core/components/section';
 import { Touchable } from '@/core/components/touchable';
 import { createThemedStyles } from '@/core/theme/theme';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
-import { formatDay, formatDuration, formatTime } from '@/core/units/time-format';
+import { formatDay, formatTime } from '@/core/units/time-format';
 import { computeFlightDurationMs, type FlightRecord } from '@/features/flight/domain/flight';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 import { SyncBadge } from '@/features/sync/presentation/components/sync-badge';
@@ -15,6 +15,7 @@ import { SyncBadge } from '@/features/sync/presentation/components/sync-badge';
 import { describeSites } from '../../../domain/describe-sites';
 import { FlightNotices } from '../../components/flight-notices';
 import { TrackThumbnail } from '../../components/track-thumbnail';
+import { describeFlightTime } from '../../describe-times';
 
 interface FlightRowProps {
   readonly flight: FlightRecord;
@@ -31,7 +32,7 @@ export function FlightRow({ flight, color, isFirst, isLast }: FlightRowProps) {
   const sites = describeSites(body);
   const figures = [
     formatTime(body.takeoffAtMs),
-    formatDuration(computeFlightDurationMs(body)),
+    describeFlightTime(computeFlightDurationMs(body)),
     ...(body.distanceM > 0 ? [format.distance(body.distanceM).text] : []),
   ];
 

@@ -8,17 +8,18 @@ import { ListRow } from '@/core/components/list-row';
 import { RowGroup } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { hues } from '@/core/theme/tokens';
-import { formatDate, formatDuration } from '@/core/units/time-format';
+import { formatDate } from '@/core/units/time-format';
 import { computeFlightDurationMs } from '@/features/flight/domain/flight';
 
 import type { ImportedFlight } from '../../../domain/import/import-track-file';
 import { describeImportFailure } from '../../describe-import-failure';
+import { describeFlightTime } from '../../describe-times';
 import type { FileOutcome } from '../../stores/import-store';
 
 function describeFlight(imported: ImportedFlight) {
   const flight = t('logbook.import.flight', {
     date: formatDate(imported.takeoffAtMs),
-    duration: formatDuration(computeFlightDurationMs(imported)),
+    duration: describeFlightTime(computeFlightDurationMs(imported)),
   });
   if (imported.isDuplicate) {
     return {

@@ -9,11 +9,12 @@ import { RowGroup, Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { hues } from '@/core/theme/tokens';
 import type { Formatter } from '@/core/units/formatter';
-import { formatDate, formatDuration } from '@/core/units/time-format';
+import { formatDate } from '@/core/units/time-format';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 
 import type { LogbookEntry } from '../../../domain/logbook-index';
 import { findPersonalBests, type PersonalBest } from '../../../domain/statistics';
+import { describeFlightTime } from '../../describe-times';
 
 const MEASURES = {
   durationMs: { quantity: null, icon: Timer, iconColor: hues.blue },
@@ -24,7 +25,7 @@ const MEASURES = {
 
 function formatBest({ measure, value }: PersonalBest, format: Formatter): string {
   const { quantity } = MEASURES[measure];
-  return quantity ? format[quantity](value).text : formatDuration(value);
+  return quantity ? format[quantity](value).text : describeFlightTime(value);
 }
 
 export function PersonalBests({ entries }: { readonly entries: readonly LogbookEntry[] }) {
