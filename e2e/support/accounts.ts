@@ -24,9 +24,12 @@ export interface AccountOptions {
 }
 
 /** Calls the server directly, as `account` if given. A status outside 2xx rejects. */
-export function createApi(account?: Account): AxiosInstance {
+export function createApi(
+  account?: Account,
+  serverUrl = getServiceUrls().serverUrl
+): AxiosInstance {
   return axios.create({
-    baseURL: getServiceUrls().serverUrl,
+    baseURL: serverUrl,
     proxy: false,
     headers: account ? { Authorization: `Bearer ${account.token}` } : {},
   });
@@ -37,9 +40,12 @@ export function createUniqueEmail(): string {
 }
 
 /** Creates an account that has accepted the disclaimer. */
-export async function createAccount(options: AccountOptions = {}): Promise<Account> {
+export async function createAccount(
+  options: AccountOptions = {},
+  serverUrl?: string
+): Promise<Account> {
   const role = options.role ?? 'pilot';
-  const { data: account } = await createApi().post<Account>('/dev/accounts', {
+  const { data: account } = await createApi(undefined, serverUrl).post<Account>('/dev/accounts', {
     email: options.email ?? createUniqueEmail(),
     displayName: options.displayName ?? (role === 'pilot' ? 'Test Pilot' : 'Test Crew'),
     role,
