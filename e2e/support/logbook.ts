@@ -27,3 +27,12 @@ export async function openNewestFlight(page: Page): Promise<void> {
 export async function pressInSheet(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name }).dispatchEvent('click');
 }
+
+/** Exports the flight whose detail screen is open, and returns the file's text. */
+export async function exportGpx({ page, simulator }: Device): Promise<string> {
+  await page.getByRole('button', { name: 'Export flight' }).click();
+  await page.getByRole('button', { name: /^GPX/ }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  const file = (await simulator.getOutputs()).sharedFiles.at(-1);
+  return Buffer.from(file?.base64 ?? '', 'base64').toString();
+}
