@@ -33,6 +33,7 @@ export function createConditionsSchema(format: Formatter) {
       burnerPowerKw: burnerPowerSchema,
     })
     .refine(({ siteAltitudeM, maxAltitudeM }) => (maxAltitudeM ?? siteAltitudeM) >= siteAltitudeM, {
+      when: ({ issues }) => issues.length === 0,
       path: ['maxAltitudeM'],
       error: t('balloons.load.maxAltitudeTooLow'),
     });

@@ -42,6 +42,7 @@ export function createProfileSchema(format: Formatter) {
       cylinders: z.array(z.custom<CylinderDraft>()),
     })
     .refine(({ emptyMassKg, mtowKg }) => emptyMassKg < mtowKg, {
+      when: ({ issues }) => issues.length === 0,
       path: ['emptyMassKg'],
       error: t('balloons.form.emptyMassTooHigh'),
     })
