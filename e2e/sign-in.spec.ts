@@ -23,6 +23,8 @@ test('acceptance 01: a fresh install accepts the disclaimer before the map, and 
 
   await openTab(device, 'Flights');
   await expect(page.getByText('No flights yet')).toBeVisible();
+  await page.getByRole('button', { name: 'Balloons', exact: true }).click();
+  await expect(page.getByText('No balloons yet')).toBeVisible();
 });
 
 test('a wrong code is refused, and the right one still works', async ({ openFreshInstall }) => {
