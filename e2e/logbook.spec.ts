@@ -1,4 +1,5 @@
 import { createSampleFiles } from '../dev/samples/sample-flights';
+import { findField } from './support/balloons';
 import type { Device } from './support/client';
 import { expect, test } from './support/fixtures';
 import { armRecording, land, openTab, takeOff } from './support/flying';
@@ -65,19 +66,17 @@ test('an import reports a duplicate and a damaged file, and keeps the rest', asy
 
 test('an entry and the opening balance add up in the header', async ({ openClient }) => {
   const { page } = await openClient({ path: '/flights' });
-  const fillField = (name: string, value: string) =>
-    page.getByRole('textbox', { name, exact: true }).fill(value);
 
   await page.getByRole('button', { name: /^Opening balance/ }).click();
-  await fillField('Hours flown', '400');
-  await fillField('Flights', '350');
-  await fillField('Landings', '360');
+  await findField(page, 'Hours flown').fill('400');
+  await findField(page, 'Flights').fill('350');
+  await findField(page, 'Landings').fill('360');
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: /^Add an entry/ }).click();
-  await fillField('Date', '20.6.2024');
-  await fillField('Takeoff time', '0630');
-  await fillField('Hours flown', '1');
-  await fillField('Minutes', '15');
+  await findField(page, 'Date').fill('20.6.2024');
+  await findField(page, 'Takeoff time').fill('0630');
+  await findField(page, 'Hours flown').fill('1');
+  await findField(page, 'Minutes').fill('15');
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('heading', { name: 'June 2024' })).toBeVisible();

@@ -1,18 +1,23 @@
 import type { Page } from '@playwright/test';
 
 import { createSampleFiles } from '../../dev/samples/sample-flights';
+import { createSampleDraft } from '../../dev/fakes/sample-balloon';
+import {
+  addPassenger,
+  createAccountWithBalloons,
+  fillFields,
+  findField,
+} from '../support/balloons';
+import { armRecording, land, takeOff } from '../support/flying';
 import { importFiles, openNewestFlight, pressInSheet } from '../support/logbook';
 import { expect, scene } from './scene';
 
 const clickButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
 
-const fillField = (page: Page, name: string, value: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(value);
-
-/** Drags the sheet by its title to the top of the screen. */
-async function raiseSheet(page: Page, title: RegExp): Promise<void> {
-  await page.getByRole('heading', { name: title }).hover();
+/** Drags a flight's sheet by its date to the top of the screen. */
+async function raiseSheet(page: Page): Promise<void> {
+  await page.getByRole('heading', { name: /^\w{3} \d+ \w{3} \d{4}$/ }).hover();
   await page.mouse.down();
   await page.mouse.move(150, 5, { steps: 8 });
   await page.mouse.up();
@@ -37,18 +42,18 @@ scene('logbook: a new logbook', async ({ openClient, capture }) => {
   await capture('logbook-empty');
 
   await clickButton(page, /^Opening balance/);
-  await fillField(page, 'Hours flown', '412');
-  await fillField(page, 'Flights', '356');
-  await fillField(page, 'Landings', '401');
+  await findField(page, 'Hours flown').fill('412');
+  await findField(page, 'Flights').fill('356');
+  await findField(page, 'Landings').fill('401');
   await capture('logbook-opening-balance');
   await clickButton(page, 'Save');
 
   await clickButton(page, /^Add an entry/);
   await clickButton(page, 'Save');
   await capture('logbook-entry-invalid');
-  await fillField(page, 'Takeoff time', '06:40');
-  await fillField(page, 'Hours flown', '1');
-  await fillField(page, 'Launch site', 'Weilheim');
+  await findField(page, 'Takeoff time').fill('06:40');
+  await findField(page, 'Hours flown').fill('1');
+  await findField(page, 'Launch site').fill('Weilheim');
   await clickButton(page, 'Save');
   await openNewestFlight(page);
   await capture('logbook-entry-without-track');
@@ -72,9 +77,11 @@ scene('logbook: years of flights', async ({ openClient, capture }) => {
   await client.reload('/flights');
   await openNewestFlight(page);
   await clickButton(page, 'Edit entry');
-  await fillField(page, 'Launch site', 'Weilheim');
-  await fillField(page, 'Landing site', 'Seeshaupt');
-  await fillField(page, 'Notes', 'Fog in the valleys, and a stand-up landing beside the lane.');
+  await findField(page, 'Launch site').fill('Weilheim');
+  await findField(page, 'Landing site').fill('Seeshaupt');
+  await findField(page, 'Notes').fill(
+    'Fog in the valleys, and a stand-up landing beside the lane.'
+  );
   await clickButton(page, /^Flight type/);
   await page.getByRole('radio', { name: 'Training flight' }).click();
   await capture('logbook-entry-edit');
@@ -89,7 +96,7 @@ scene('logbook: years of flights', async ({ openClient, capture }) => {
   await clickButton(page, 'Export flight');
   await capture('logbook-export');
   await clickButton(page, 'Cancel');
-  await raiseSheet(page, /^\w{3} \d+ \w{3} \d{4}$/);
+  await raiseSheet(page);
   await capture('logbook-flight-raised');
   await scrollTo(page, 'Route');
   await capture('logbook-flight-route');
@@ -157,4 +164,26 @@ scene('logbook: a track that has not downloaded', async ({ openClient, capture }
   await openNewestFlight(page);
   await expect(page.getByText('The track is not on this phone yet')).toBeVisible();
   await capture('logbook-track-missing');
+});
+
+scene('logbook: gas and passengers', async ({ openClient, capture }) => {
+  const account = await createAccountWithBalloons(createSampleDraft());
+  const client = await openClient({ account, path: '/load' });
+  const { page } = client;
+  await fillFields(page, { Temperature: '15', 'Site altitude': '600' });
+  await addPassenger(page, 1, '70');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Back');
+  await armRecording(client);
+  await takeOff(client);
+  await land(client);
+
+  await client.reload('/flights');
+  await clickButton(page, 'Search and filter');
+  await capture('logbook-balloon-filter');
+  await openNewestFlight(page);
+  await capture('logbook-flight-recorded');
+  await raiseSheet(page);
+  await scrollTo(page, 'On board');
+  await capture('logbook-flight-on-board');
 });

@@ -16,7 +16,7 @@ import { createTrackLine, type TrackScale } from '@/features/flight/presentation
 
 import { downsamplePoints } from '../../../domain/track-analysis';
 import { ScaleLegend } from '../../components/scale-legend';
-import { TrackMap } from '../../components/track-map';
+import { SheetMap } from '@/features/map/presentation/components/sheet-map';
 
 const MAX_DRAWN_POINT_COUNT = 1500;
 const MAX_LEGEND_WIDTH = 260;
@@ -63,7 +63,7 @@ export function FlightMap({ outline, points, scale, cursor, sheetFraction }: Fli
   const layers = useMemo(() => [trackLayer, createCursorLayer(cursor)], [trackLayer, cursor]);
 
   return (
-    <TrackMap
+    <SheetMap
       label={t('logbook.detail.map')}
       layers={layers}
       fittedPositions={fittedPositions}
@@ -81,7 +81,7 @@ export function FlightMap({ outline, points, scale, cursor, sheetFraction }: Fli
         label={t('logbook.detail.fitTrack')}
         onPress={() => setFittedPositions([...outline])}
       />
-    </TrackMap>
+    </SheetMap>
   );
 }
 

@@ -8,7 +8,7 @@ import { fixedColors } from '@/core/theme/tokens';
 import { formatDate } from '@/core/units/time-format';
 import type { FlightRecord } from '@/features/flight/domain/flight';
 
-import { TrackMap } from '../../components/track-map';
+import { SheetMap } from '@/features/map/presentation/components/sheet-map';
 import { PlanningLinks } from './_planning-links';
 
 const MAX_TRACK_COUNT = 30;
@@ -66,13 +66,13 @@ export function OverviewMap({ flights, getColor, sheetFraction }: OverviewMapPro
   if (overview.key !== key) setOverview(buildOverview());
 
   return (
-    <TrackMap
+    <SheetMap
       label={t('logbook.overviewMap')}
       layers={overview.layers}
       fittedPositions={overview.fittedPositions}
       sheetFraction={sheetFraction}
     >
       <PlanningLinks />
-    </TrackMap>
+    </SheetMap>
   );
 }
