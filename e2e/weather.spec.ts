@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
@@ -36,7 +38,7 @@ test('acceptance 12: the briefing PDF holds the wind table and the QNH', async (
     mimeType: 'application/pdf',
   });
   const pdf = await printToPdf(page, file?.html ?? '');
-  await test.info().attach('briefing.pdf', { body: pdf, contentType: 'application/pdf' });
+  await writeFile(test.info().outputPath('briefing.pdf'), pdf);
   const text = await readPdfText(pdf);
   expect(rowPatterns).toHaveLength(12);
   for (const pattern of rowPatterns) expect(text).toMatch(pattern);
