@@ -2,12 +2,23 @@ import { writeFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import type { Device } from './support/client';
 import { expect, test } from './support/fixtures';
 import { findDataField } from './support/flying';
 import { printToPdf, readPdfText } from './support/pdf';
 
-async function waitForAutomaticQnh(page: Page): Promise<void> {
-  await expect(page.getByText(/^1013 hPa from XSIM/)).toBeVisible();
+/** Shares the briefing, and returns the text of its PDF. */
+async function shareBriefing({ page, simulator }: Device): Promise<string> {
+  await page.getByRole('button', { name: 'Briefing PDF' }).click();
+  await expect.poll(async () => (await simulator.getOutputs()).sharedFiles).toHaveLength(1);
+  const [file] = (await simulator.getOutputs()).sharedFiles;
+  expect(file).toMatchObject({
+    name: expect.stringMatching(/\.pdf$/),
+    mimeType: 'application/pdf',
+  });
+  const pdf = await printToPdf(page, file?.html ?? '');
+  await writeFile(test.info().outputPath('briefing.pdf'), pdf);
+  return readPdfText(pdf);
 }
 
 /** Returns a pattern for the PDF's row of each height in the chart on screen. */
@@ -22,29 +33,34 @@ async function listWindRowPatterns(page: Page): Promise<RegExp[]> {
 }
 
 test('acceptance 12: the briefing PDF holds the wind table and the QNH', async ({ openClient }) => {
-  const { page, simulator } = await openClient({ path: '/weather' });
-  await waitForAutomaticQnh(page);
+  const client = await openClient({ path: '/weather' });
+  const { page } = client;
+  await expect(page.getByText(/^1013 hPa from XSIM/)).toBeVisible();
   // The values for "Now" change with the minute; those for an hour stand still.
   await page.getByRole('radiogroup', { name: 'Forecast hour' }).getByRole('radio').nth(2).click();
   await expect(page.getByText(/^METAR XSIM/)).toBeVisible();
   const rowPatterns = await listWindRowPatterns(page);
 
-  await page.getByRole('button', { name: 'Briefing PDF' }).click();
+  const text = await shareBriefing(client);
 
-  await expect.poll(async () => (await simulator.getOutputs()).sharedFiles).toHaveLength(1);
-  const [file] = (await simulator.getOutputs()).sharedFiles;
-  expect(file).toMatchObject({
-    name: expect.stringMatching(/\.pdf$/),
-    mimeType: 'application/pdf',
-  });
-  const pdf = await printToPdf(page, file?.html ?? '');
-  await writeFile(test.info().outputPath('briefing.pdf'), pdf);
-  const text = await readPdfText(pdf);
   expect(rowPatterns).toHaveLength(12);
   for (const pattern of rowPatterns) expect(text).toMatch(pattern);
   expect(text).toContain('QNH now 1013 hPa from XSIM');
   expect(text).toContain('TAF XSIM');
   expect(text).toContain('NOTAMs are not included');
+});
+
+test('the briefing includes the trajectory that is kept on the map', async ({ openClient }) => {
+  const client = await openClient({ path: '/weather' });
+  const { page } = client;
+  await page.getByRole('button', { name: 'Trajectory' }).click();
+  await page.getByRole('switch', { name: /Compare all models/ }).click();
+  await page.getByRole('button', { name: 'Keep on map' }).click();
+  await client.reload('/weather');
+
+  const text = await shareBriefing(client);
+
+  expect(text).toMatch(/Planned trajectory From 47\.80° N, 11\.20° E at .* wind of ICON-D2/);
 });
 
 test('the Map tab takes its QNH from the nearest airport', async ({ openClient }) => {

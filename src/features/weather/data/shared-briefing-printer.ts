@@ -1,19 +1,20 @@
+import { sharePdf } from '@/core/documents/share-pdf';
+import { t } from '@/core/i18n/translate';
 import type { PlatformServices } from '@/core/platform/platform-services';
 
 import type { BriefingPrinter } from '../domain/briefing-printer';
 
 /** `outputDirectory` is emptied before each briefing. */
 export function createSharedBriefingPrinter(
-  { files, print, share }: Pick<PlatformServices, 'files' | 'print' | 'share'>,
+  platform: Pick<PlatformServices, 'files' | 'print' | 'share'>,
   outputDirectory: string
 ): BriefingPrinter {
   return {
     sharePdf(html, fileName) {
       const path = `${outputDirectory}/${fileName}`;
-      return files
+      return platform.files
         .delete(outputDirectory)
-        .andThen(() => print.printToPdf(html, path))
-        .andThen(() => share.shareFile({ path, mimeType: 'application/pdf' }));
+        .andThen(() => sharePdf(platform, { html, path, title: t('weather.briefing.title') }));
     },
   };
 }
