@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { armRecording, findDataField, openTab, takeOff } from './support/flying';
-import { injectTraffic, tapMap } from './support/hazards';
+import { injectTraffic, jumpTo, pickFile, PLACES_KML, tapMap } from './support/hazards';
 
 /** Far from every other test, because all of them see the injected traffic. */
 const TRAFFIC_SITE = { lat: 47.2, lon: 10.2, altitudeMslM: 660 };
@@ -13,7 +13,7 @@ test('acceptance 11: traffic 1 km away at the same altitude raises a banner with
 }) => {
   const client = await openClient();
   const { page, simulator } = client;
-  await simulator.place(TRAFFIC_SITE);
+  await jumpTo(client, TRAFFIC_SITE);
   await armRecording(client);
   await takeOff(client);
 
@@ -36,7 +36,7 @@ test('acceptance 11: traffic 1 km away at the same altitude raises a banner with
 test('a power line seen earlier warns after a restart in airplane mode', async ({ openClient }) => {
   const client = await openClient();
   const { page, simulator } = client;
-  await simulator.place(POWER_LINE_SITE);
+  await jumpTo(client, POWER_LINE_SITE);
   await expect(page.getByLabel(/^Power line, /).first()).toBeVisible();
   await expect(findDataField(page, 'Flight information frequency')).toHaveAccessibleName(
     /126\.950/
@@ -51,8 +51,9 @@ test('a power line seen earlier warns after a restart in airplane mode', async (
 });
 
 test('a tap on an airspace shows the stack with limits and frequencies', async ({ openClient }) => {
-  const { page, simulator } = await openClient();
-  await simulator.place(CONTROL_ZONE_SITE);
+  const client = await openClient();
+  const { page } = client;
+  await jumpTo(client, CONTROL_ZONE_SITE);
 
   await expect(async () => {
     await tapMap(page, 0.5, 0.6);
@@ -92,4 +93,20 @@ test('a drawn sensitive area syncs, and warns in flight', async ({ openClient })
   await expect(page.getByRole('alert').filter({ hasText: 'Stud farm' })).toContainText(
     'no landing'
   );
+});
+
+test('a KML file gives sensitive areas and a waypoint', async ({ openClient }) => {
+  const client = await openClient({ path: '/sensitive-areas' });
+  const { page } = client;
+  await page.getByRole('button', { name: 'Import a file' }).click();
+  await pickFile(client, 'club.kml', PLACES_KML);
+  await page.getByRole('button', { name: 'Choose a file' }).click();
+  await page.getByRole('button', { name: 'Import', exact: true }).click();
+
+  await expect(page.getByText('Added 2 areas and 1 waypoint.')).toBeVisible();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: /Deer park/ }).click();
+  await page.getByRole('button', { name: 'Delete area' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('1 area', { exact: true })).toBeVisible();
 });

@@ -1,15 +1,16 @@
 import { armRecording, findDataField, openTab } from '../support/flying';
-import { injectTraffic, tapMap } from '../support/hazards';
+import { injectTraffic, jumpTo, pickFile, PLACES_KML, tapMap } from '../support/hazards';
 import { expect, scene } from './scene';
 
 const WIND_FARM_SITE = { lat: 47.815, lon: 11.265, altitudeMslM: 600 };
-const CONTROL_ZONE_SITE = { lat: 47.86, lon: 11.37, altitudeMslM: 900 };
+const CONTROL_ZONE_SITE = { lat: 47.881, lon: 11.385, altitudeMslM: 900 };
 const POWER_LINE_SITE = { lat: 47.8, lon: 11.2341, altitudeMslM: 600 };
 const UNCOVERED_SITE = { lat: 44.4, lon: 3.1, altitudeMslM: 600 };
 
 scene('hazards: chart and layers', async ({ openClient, capture }) => {
-  const { page, simulator } = await openClient();
-  await simulator.place(WIND_FARM_SITE);
+  const client = await openClient();
+  const { page } = client;
+  await jumpTo(client, WIND_FARM_SITE);
   await expect(page.getByLabel(/^Wind turbine, /).first()).toBeVisible();
   await page.getByRole('button', { name: 'Zoom out' }).click();
   await capture('hazards-map');
@@ -18,30 +19,28 @@ scene('hazards: chart and layers', async ({ openClient, capture }) => {
 
   await page.getByRole('button', { name: 'Map layers' }).click();
   await capture('hazards-layers');
-  await page.getByText('Data at your position').evaluate((element) => element.scrollIntoView());
+  await page.getByText('Simulated traffic').scrollIntoViewIfNeeded();
   await capture('hazards-data');
-  await page
-    .getByText('Class A, B')
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await page.getByText('Glider', { exact: true }).scrollIntoViewIfNeeded();
   await capture('hazards-legend');
   await page.getByRole('button', { name: 'Close' }).click();
 
-  await simulator.place(CONTROL_ZONE_SITE);
+  await jumpTo(client, CONTROL_ZONE_SITE);
   await capture('hazards-control-zone');
-  await tapMap(page, 0.55, 0.55);
+  await tapMap(page, 0.56, 0.6);
   await expect(page.getByText('119.550').first()).toBeAttached();
   await capture('hazards-airspace-stack');
   await page
-    .getByText('119.550')
-    .first()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    .getByText(/TMA Lindenfeld 1/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await capture('hazards-airspace-rows');
 });
 
 scene('hazards: warnings and traffic', async ({ openClient, capture }) => {
   const client = await openClient();
   const { page, simulator } = client;
-  await simulator.place(POWER_LINE_SITE);
+  await jumpTo(client, POWER_LINE_SITE);
   await expect(page.getByLabel(/^Power line, /).first()).toBeVisible();
   await armRecording(client);
   await simulator.move({ durationS: 50, speedMps: 5, climbMps: 0.7 });
@@ -81,7 +80,7 @@ scene('hazards: warnings and traffic', async ({ openClient, capture }) => {
 scene('hazards: missing data', async ({ openClient, capture }) => {
   const client = await openClient();
   client.setServerReachable(false);
-  await client.simulator.place(UNCOVERED_SITE);
+  await jumpTo(client, UNCOVERED_SITE);
   await expect(client.page.getByText('No hazard data')).toBeVisible();
   await capture('hazards-missing-data');
 });
@@ -104,7 +103,6 @@ scene('hazards: sensitive areas', async ({ openClient, capture }) => {
   await page.getByRole('button', { name: 'Add an area' }).click();
   await page.getByRole('radio', { name: 'Polygon' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Poultry sheds');
-  await capture('sensitive-area-polygon-empty');
   for (const [x, y] of [
     [0.6, 0.3],
     [0.9, 0.4],
@@ -116,4 +114,20 @@ scene('hazards: sensitive areas', async ({ openClient, capture }) => {
   await page.getByRole('button', { name: 'Save area' }).click();
   await expect(page.getByText('2 areas')).toBeVisible();
   await capture('sensitive-areas');
+});
+
+scene('hazards: import', async ({ openClient, capture }) => {
+  const client = await openClient({ path: '/sensitive-areas/import' });
+  const { page } = client;
+  await capture('place-import');
+
+  await pickFile(client, 'club.kml', '<kml>\n<Placemark>');
+  await page.getByRole('button', { name: 'Choose a file' }).click();
+  await capture('place-import-refused');
+
+  await pickFile(client, 'club.kml', PLACES_KML);
+  await page.getByRole('button', { name: 'Choose a file' }).click();
+  await capture('place-import-review');
+  await page.getByRole('button', { name: 'Import', exact: true }).click();
+  await capture('place-import-finished');
 });

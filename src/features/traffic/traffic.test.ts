@@ -3,6 +3,7 @@ import { createTestApp, disposeTestApps, type TestApp } from '@dev/fakes/api/tes
 import { createTestBalloon, type TestBalloon } from '@dev/fakes/api/test-flight';
 
 import type { ApiSchemas } from '@/core/http/api-types';
+import { computeVolumeDefaults } from '@/features/balloons/domain/balloon';
 
 import { assessReception } from './presentation/stores/traffic-store';
 
@@ -106,4 +107,22 @@ test('a failing provider is unavailable, not an empty sky', async () => {
       : undefined;
   await takeOff();
   expect(getReception()).toBe('unavailable');
+});
+
+test('the transponder of the armed balloon does not warn', async () => {
+  const draft = {
+    name: 'D-OTEST',
+    registration: '',
+    icaoAddress: '4B1A2C',
+    envelopeVolumeM3: 3000,
+    emptyMassKg: 250,
+    mtowKg: 1000,
+    maxEnvelopeTempC: 120,
+    ...computeVolumeDefaults(3000),
+    cylinders: [],
+  };
+  app.account.balloons.profileStore.getState().save('own', draft)._unsafeUnwrap();
+  targets = [NEARBY_TARGET, { ...NEARBY_TARGET, icao24: '3c6444' }];
+  await takeOff('own');
+  expect(listWarnings().map(({ id }) => id)).toEqual(['traffic:3c6444']);
 });

@@ -1,4 +1,9 @@
-import { type LocalOffset, projectToLocal, type Velocity } from '@/core/geo/local-projection';
+import {
+  type LocalOffset,
+  METRES_PER_DEGREE,
+  projectToLocal,
+  type Velocity,
+} from '@/core/geo/local-projection';
 import type { TimeInterval } from '@/features/hazards/domain/geometry/outline';
 import {
   clipToRange,
@@ -47,6 +52,19 @@ function findApproach(
   return distanceM <= radiusM ? { timeS, distanceM } : null;
 }
 
+/** Whether the target stays north or south of the cylinder. Most do, and it costs little to tell. */
+function isOutOfReach(
+  own: OwnMotion,
+  { position, velocity, seenAtMs }: TrafficTarget,
+  timeMs: number
+): boolean {
+  const { radiusM } = WARNING_CYLINDER;
+  const ageS = timeMs > seenAtMs ? (timeMs - seenAtMs) / 1000 : 0;
+  const startM = (position.lat - own.position.lat) * METRES_PER_DEGREE + velocity.northMps * ageS;
+  const endM = startM + (velocity.northMps - own.velocity.northMps) * CONFLICT_LOOKAHEAD_S;
+  return startM > radiusM ? endM > radiusM : startM < -radiusM && endM < -radiusM;
+}
+
 function assessTarget(
   own: OwnMotion,
   ownAltitudeM: number | null,
@@ -62,13 +80,6 @@ function assessTarget(
           valueM: pressureAltitudeM + verticalSpeedMps * ageS - ownAltitudeM,
           rateMps: verticalSpeedMps - own.verticalSpeedMps,
         };
-  // Most traffic is far above; this spares it the projection.
-  if (
-    height &&
-    Math.abs(height.valueM) - Math.abs(height.rateMps) * CONFLICT_LOOKAHEAD_S >
-      WARNING_CYLINDER.halfHeightM
-  )
-    return null;
 
   const reported = projectToLocal(own.position, target.position);
   const relative = {
@@ -106,7 +117,8 @@ export function evaluateTraffic(
   timeMs: number
 ): TrafficWarning[] {
   const ownAltitudeM = computeOwnPressureAltitudeM(own);
-  return listAirborneTargets(picture, timeMs)
+  const targets = picture.targets.filter((target) => !isOutOfReach(own, target, timeMs));
+  return listAirborneTargets({ ...picture, targets }, timeMs)
     .map((target) => assessTarget(own, ownAltitudeM, target, timeMs))
     .filter((warning) => warning !== null);
 }

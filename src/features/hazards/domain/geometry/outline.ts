@@ -73,11 +73,20 @@ function listCrossingTimesS(
   const timesS: number[] = [];
   for (const run of outline.runs) {
     if (run.north < south || run.south > north) continue;
-    let start: LocalOffset | null = null;
-    for (const point of run.points) {
-      const end = projectToLocal(origin, point);
-      const timeS = start && findCrossingTimeS(velocity, start, end);
-      if (timeS !== null) timesS.push(timeS);
+    let start: LatLon | null = null;
+    for (const end of run.points) {
+      if (
+        start &&
+        (start.lat >= south || end.lat >= south) &&
+        (start.lat <= north || end.lat <= north)
+      ) {
+        const timeS = findCrossingTimeS(
+          velocity,
+          projectToLocal(origin, start),
+          projectToLocal(origin, end)
+        );
+        if (timeS !== null) timesS.push(timeS);
+      }
       start = end;
     }
   }
