@@ -7,7 +7,9 @@ import {
   type TestApp,
 } from '@dev/fakes/api/test-app';
 import { createTestBalloon } from '@dev/fakes/api/test-flight';
+import { errAsync } from 'neverthrow';
 
+import { createAppError } from '@/core/errors/app-error';
 import { createBoxAround } from '@/core/geo/bounding-box';
 import { offsetPosition } from '@/core/geo/local-projection';
 import type { ApiSchemas } from '@/core/http/api-types';
@@ -95,6 +97,20 @@ describe('in flight', () => {
     (await app.account.hazards.repository.prefetch(REGION))._unsafeUnwrap();
     api.intercept = ({ route }) => (route === 'GET /obstacles' ? new Promise(() => {}) : undefined);
     app = await app.relaunch({ downtimeMs: 3 * DAY_MS });
+    await takeOff();
+    expect(listWarningIds()).toEqual(['obstacle:way/1']);
+  });
+
+  test('a stored cell survives a failed read', async () => {
+    (await app.account.hazards.repository.prefetch(REGION))._unsafeUnwrap();
+    app = await app.relaunch({ isOnline: false });
+    const readBytes = jest.spyOn(app.platform.files, 'readBytes');
+    readBytes.mockReturnValue(errAsync(createAppError('storage', 'The file is locked')));
+    app.account.hazards.store.getState().followPosition(LAUNCH_SITE);
+    await flushPromises();
+    expect(getDataState('obstacles')).toBe('missing');
+
+    readBytes.mockRestore();
     await takeOff();
     expect(listWarningIds()).toEqual(['obstacle:way/1']);
   });

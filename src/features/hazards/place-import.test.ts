@@ -28,15 +28,13 @@ const listWaypoints = () => app.account.waypoints.store.getState().waypoints;
 
 async function importFiles(texts: string[], choices = CHOICES) {
   const store = app.account.hazards.createImportStore();
-  await store
-    .getState()
-    .readDocuments(
-      texts.map((text, index) => ({
-        name: `${index}.kml`,
-        sizeBytes: text.length,
-        readBytes: () => okAsync(strToU8(text)),
-      }))
-    );
+  await store.getState().readDocuments(
+    texts.map((text, index) => ({
+      name: `${index}.kml`,
+      sizeBytes: text.length,
+      readBytes: () => okAsync(strToU8(text)),
+    }))
+  );
   await store.getState().save(choices);
   await flushPromises();
   return store.getState().state;

@@ -38,7 +38,7 @@ export function createFileCellStorage(dependencies: Dependencies): CellStorage {
   const manifest = createManifestStorage(createStoredValue);
   const fetchedCells = createEmitter<{ cell: Cell; content: CellContent }>();
   const getPath = (key: string) => `${directory}/${key}.json`;
-  let writeCount = 0;
+  const runningDownloads = new Map<string, ResultAsync<void, AppError>>();
 
   function removeCells(keys: readonly string[]): void {
     if (keys.length === 0) return;
@@ -54,13 +54,27 @@ export function createFileCellStorage(dependencies: Dependencies): CellStorage {
     bytes: Uint8Array,
     { coverage }: CellContent
   ): ResultAsync<void, AppError> {
-    const temporaryPath = `${directory}/${++writeCount}.partial`;
+    const temporaryPath = `${getPath(key)}.partial`;
     const record = { fetchedAtMs: clock.nowMs(), sizeBytes: bytes.length, coverage };
     return files
       .writeBytes(temporaryPath, bytes)
       .andThen(() => files.move(temporaryPath, getPath(key)))
       .andThen(() => manifest.update({ records: { ...manifest.get().records, [key]: record } }))
       .andTee(evictCells);
+  }
+
+  function startDownload(cell: Cell): ResultAsync<void, AppError> {
+    const query = { bbox: formatBoxParameter(cell.box) };
+    const forgetDownload = () => runningDownloads.delete(cell.key);
+    return api
+      .getBytes(`/${cell.kind}`, { query, timeoutMs: DOWNLOAD_TIMEOUT_MS })
+      .andThen((bytes) =>
+        decodeCell(cell, bytes)
+          .andTee((content) => fetchedCells.emit({ cell, content }))
+          .asyncAndThen((content) => writeCell(cell, bytes, content))
+      )
+      .andTee(forgetDownload)
+      .orTee(forgetDownload);
   }
 
   const getRecord = ({ key }: Cell) => manifest.get().records[key] ?? null;
@@ -72,20 +86,13 @@ export function createFileCellStorage(dependencies: Dependencies): CellStorage {
         ? files
             .readBytes(getPath(cell.key))
             .andThen((bytes) => decodeCell(cell, bytes))
-            .orTee(() => removeCells([cell.key]))
+            .orTee(({ kind }) => kind !== 'storage' && removeCells([cell.key]))
         : errAsync(createAppError('notFound', `Cell ${cell.key} is not stored`)),
-    download: (cell, signal) =>
-      api
-        .getBytes(`/${cell.kind}`, {
-          query: { bbox: formatBoxParameter(cell.box) },
-          signal,
-          timeoutMs: DOWNLOAD_TIMEOUT_MS,
-        })
-        .andThen((bytes) =>
-          decodeCell(cell, bytes)
-            .andTee((content) => fetchedCells.emit({ cell, content }))
-            .asyncAndThen((content) => writeCell(cell, bytes, content))
-        ),
+    download(cell) {
+      const download = runningDownloads.get(cell.key) ?? startDownload(cell);
+      runningDownloads.set(cell.key, download);
+      return download;
+    },
     subscribe: (listener) => fetchedCells.subscribe(({ cell, content }) => listener(cell, content)),
     pin: (pinId, box) => manifest.update({ pins: { ...manifest.get().pins, [pinId]: box } }),
     unpin: (pinId) =>

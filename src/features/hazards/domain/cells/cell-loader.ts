@@ -55,10 +55,10 @@ export function createCellLoader(
     );
   }
 
-  function needsFetch({ cell, isRead, fetchedAtMs, retryAtMs }: Entry): boolean {
+  function needsFetch({ cell, data, isRead, fetchedAtMs, retryAtMs }: Entry): boolean {
     const nowMs = clock.nowMs();
     const ageMs = nowMs - (fetchedAtMs ?? storage.getRecord(cell)?.fetchedAtMs ?? -Infinity);
-    return isRead && nowMs >= retryAtMs && ageMs > CELL_REFRESH_INTERVAL_MS;
+    return isRead && nowMs >= retryAtMs && (!data || ageMs > CELL_REFRESH_INTERVAL_MS);
   }
 
   async function readEntry(entry: Entry): Promise<void> {
@@ -78,6 +78,8 @@ export function createCellLoader(
     const result = await storage.download(entry.cell);
     isFetching = false;
     if (result.isErr()) {
+      // A stored cell that could not be read is tried again as well.
+      entry.isRead = entry.data !== null;
       entry.failureCount += 1;
       entry.retryAtMs = clock.nowMs() + computeBackoffMs(entry.failureCount, MAX_BACKOFF_MS);
       if (entry.failureCount === 1) report();

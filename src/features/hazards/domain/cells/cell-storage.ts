@@ -35,10 +35,10 @@ export interface CellRecord {
 export interface CellStorage {
   /** Null unless the cell is stored. */
   getRecord(cell: Cell): CellRecord | null;
-  /** A cell that cannot be read loses its record, so that it is fetched again. */
+  /** A cell whose file is missing or malformed loses its record. */
   read(cell: Cell): ResultAsync<CellContent, AppError>;
-  /** Fetches and stores the cell. When storing fails, an earlier copy stays whole. */
-  download(cell: Cell, signal?: AbortSignal): ResultAsync<void, AppError>;
+  /** Fetches and stores the cell, once for concurrent calls. A failure leaves an earlier copy whole. */
+  download(cell: Cell): ResultAsync<void, AppError>;
   /** Reports each fetched cell, also one that could not be stored. */
   subscribe(listener: (cell: Cell, content: CellContent) => void): Unsubscribe;
   pin(pinId: string, box: BoundingBox): Result<void, AppError>;

@@ -19,6 +19,13 @@ const MAX_PREFETCH_CELL_COUNT = 1600;
 /** An assumed size of a cell in densely mapped country. */
 const ESTIMATED_CELL_SIZE_BYTES = { airspaces: 100_000, obstacles: 80_000 };
 
+const CANCELLED = createAppError('cancelled', 'The prefetch was aborted');
+
+/** The map may be waiting for the same cell, so an abort ends the wait and not the request. */
+function waitForAbort(signal: AbortSignal | undefined): Promise<Result<void, AppError>> {
+  return new Promise((resolve) => signal?.addEventListener('abort', () => resolve(err(CANCELLED))));
+}
+
 function measureCoverage(storage: CellStorage, kind: HazardKind, box: BoundingBox): KindCoverage {
   const cells = listCells(kind, box);
   const records = cells.flatMap((cell) => storage.getRecord(cell) ?? []);
@@ -49,11 +56,12 @@ export function createHazardRepository(storage: CellStorage, clock: Clock): Haza
     }
     // Obstacles come first, so that a server without airspace data still supplies them.
     const cells = [...listCells('obstacles', box), ...listCells('airspaces', box)];
+    const cancellation = waitForAbort(signal);
     for (const [index, cell] of cells.entries()) {
-      if (signal?.aborted) return err(createAppError('cancelled', 'The prefetch was aborted'));
+      if (signal?.aborted) return err(CANCELLED);
       const record = storage.getRecord(cell);
       if (!record || record.fetchedAtMs < refreshBeforeMs) {
-        const downloaded = await storage.download(cell, signal);
+        const downloaded = await Promise.race([storage.download(cell), cancellation]);
         if (downloaded.isErr()) return downloaded;
       }
       onProgress?.(index + 1, cellCount);

@@ -24,6 +24,7 @@ export function createSpatialIndex<Item extends { readonly box: BoundingBox }>(
   return {
     search(box) {
       const found: Item[] = [];
+      if (box.north < tree.minY || box.south > tree.maxY) return found;
       for (const { west, south, east, north } of splitAtAntimeridian(box)) {
         for (const index of tree.search(west, south, east, north)) {
           const item = indexedItems[index];

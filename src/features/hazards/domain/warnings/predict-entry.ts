@@ -9,6 +9,7 @@ import { listInsideIntervals, type Outline, type TimeInterval } from '../geometr
 import { clipToRange, type OwnMotion, predictPosition } from './own-motion';
 
 export const ENTRY_LOOKAHEAD_S = 300;
+const LOOKAHEAD: TimeInterval = { startS: 0, endS: ENTRY_LOOKAHEAD_S };
 
 /** The fields that warnings about airspaces and sensitive areas share. */
 export interface Entry {
@@ -46,6 +47,10 @@ export function predictEntry(
   terrain: TerrainLookup
 ): Entry | null {
   const { position, velocity, qnhHpa } = own;
+  // The band over unknown terrain holds every real one, so missing it spares the test of the outline.
+  const tallestBand = resolveBand(limits, { qnhHpa, groundElevationM: null });
+  if (findEntryTimeS(own, LOOKAHEAD, tallestBand) === null) return null;
+
   for (const interval of listInsideIntervals(outline, position, velocity, ENTRY_LOOKAHEAD_S)) {
     const { startS } = interval;
     const groundElevationM =
