@@ -23,19 +23,17 @@ scene('steering in flight', async ({ openClient, capture }) => {
 
   await openSteerSheet(page);
   await capture('steering-ladder');
-  await page
-    .getByRole('button', { name: 'Add waypoint at map centre' })
-    .last()
-    .scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Stop steering to Waypoint 1' }).scrollIntoViewIfNeeded();
   await capture('steering-waypoint-list');
   await page.getByRole('button', { name: 'Pin the ladder to the map' }).click();
   await capture('steering-pinned');
 
   await page.getByRole('button', { name: 'Zoom in' }).click();
   await simulator.move({ durationS: 60, speedMps: 5, climbMps: -2 });
-  void simulator.move({ durationS: 30, speedMps: 5, climbMps: -2 }, { timeScale: 1 });
+  const descent = simulator.move({ durationS: 30, speedMps: 5, climbMps: -2 }, { timeScale: 1 });
   await capture('steering-landing');
   await simulator.stop();
+  await descent;
 });
 
 scene('steering on the ground', async ({ openClient, capture }) => {

@@ -15,8 +15,6 @@ export const waypoints = {
   nameTooLong: 'Use at most {max} characters.',
   delete: 'Delete waypoint',
   deleted: '{name} deleted',
-  distance: 'Distance',
-  bearing: 'Bearing',
-  elevation: 'Elevation',
-  waitingForPosition: 'Waiting for your position',
+  elevation: 'Elevation {elevation}',
+  noPosition: 'No GPS position',
 } as const;

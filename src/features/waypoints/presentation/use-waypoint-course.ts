@@ -2,7 +2,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { LatLon } from '@/core/geo/coordinates';
 import { computeBearingDeg, computeDistanceM } from '@/core/geo/great-circle';
-import type { FormattedValue } from '@/core/units/formatter';
+import { t } from '@/core/i18n/translate';
+import { type FormattedValue, UNKNOWN_VALUE } from '@/core/units/formatter';
 import { useRecording } from '@/features/recording/presentation/recording-context';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 
@@ -29,4 +30,8 @@ export function useDistanceTo(target: LatLon | null): FormattedValue {
 
 export function useBearingTo(target: LatLon | null): FormattedValue {
   return useCourseValue(target, computeBearingDeg, useFormatter().bearing);
+}
+
+export function describeCourse(distance: string, bearing: string): string {
+  return distance === UNKNOWN_VALUE ? t('waypoints.noPosition') : `${distance} · ${bearing}`;
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '@/core/components/layout';
 import type { LatLon } from '@/core/geo/coordinates';
 import type { MapLayer } from '@/core/platform/map/map-scene';
-import type { MapHandle } from '@/core/platform/map/map-view';
+import type { MapHandle, MapViewProps } from '@/core/platform/map/map-view';
 import { sizes, spacing } from '@/core/theme/tokens';
 
 import { BaseMap } from './base-map';
@@ -13,14 +13,13 @@ import { BaseMap } from './base-map';
 const INITIAL_ZOOM = 11;
 const WORLD_CAMERA = { center: { lat: 30, lon: 0 }, zoom: 2 };
 
-interface SheetMapProps {
+interface SheetMapProps extends Pick<MapViewProps, 'onPress' | 'onViewportChange'> {
   readonly label: string;
   readonly layers: readonly MapLayer[];
   /** The camera fits these whenever the array's identity changes. */
   readonly fittedPositions: readonly LatLon[];
   /** The share of the height that the sheet covers when it opens. */
   readonly sheetFraction: number;
-  readonly onPress?: (position: LatLon) => void;
   /** Controls that float along the top edge. */
   readonly children: ReactNode;
 }
@@ -31,8 +30,8 @@ export function SheetMap({
   layers,
   fittedPositions,
   sheetFraction,
-  onPress,
   children,
+  ...handlers
 }: SheetMapProps) {
   const controlsTop = useSafeAreaInsets().top + spacing.sm;
   const [map, setMap] = useState<MapHandle | null>(null);
@@ -60,7 +59,7 @@ export function SheetMap({
           accessibilityLabel={label}
           layers={layers}
           insets={insets}
-          onPress={onPress}
+          {...handlers}
           initialCamera={center ? { center, zoom: INITIAL_ZOOM } : WORLD_CAMERA}
         />
       )}

@@ -3,7 +3,11 @@ import Target from 'lucide-react-native/icons/target';
 import { StatusPill } from '@/core/components/status-pill';
 import { t } from '@/core/i18n/translate';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
-import { useBearingTo, useDistanceTo } from '@/features/waypoints/presentation/use-waypoint-course';
+import {
+  describeCourse,
+  useBearingTo,
+  useDistanceTo,
+} from '@/features/waypoints/presentation/use-waypoint-course';
 import { useActiveWaypoint } from '@/features/waypoints/presentation/waypoints-context';
 
 import { describeDatum, formatRowHeight } from '../describe-steering';
@@ -13,7 +17,7 @@ import { useSteering } from '../prediction-context';
 export function TargetPill({ onPress }: { readonly onPress: () => void }) {
   const format = useFormatter();
   const position = useActiveWaypoint()?.position ?? null;
-  const parts = [useDistanceTo(position).text, useBearingTo(position).text];
+  const parts = [describeCourse(useDistanceTo(position).text, useBearingTo(position).text)];
   const bestRow = useSteering()?.rows.find(({ isBest }) => isBest);
   if (!position) return null;
 

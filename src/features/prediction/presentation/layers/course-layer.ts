@@ -6,15 +6,16 @@ import type { FlightState } from '@/features/flight/domain/estimation/flight-sta
 import { createCourseLine } from '../../domain/course-line';
 import { createTickMarker } from './tick-marker';
 
-const TICK_MINUTES = [2, 5, 10, 15, 20, 30];
+const TICK_INTERVAL_MINUTES = 5;
 
-/** The time ticks of the heading line, which is `lengthMinutes` long and drawn with the balloon. */
+/** Ticks along the heading line and at its end. The line itself is drawn with the balloon. */
 export function createCourseLayer(
   flightState: FlightState | null,
   lengthMinutes: number
 ): MapLayer {
-  const tickTimesS = TICK_MINUTES.filter((minutes) => minutes <= lengthMinutes).map(
-    (minutes) => minutes * 60
+  const tickTimesS = Array.from(
+    { length: Math.ceil(lengthMinutes / TICK_INTERVAL_MINUTES) },
+    (_, index) => Math.min(lengthMinutes, (index + 1) * TICK_INTERVAL_MINUTES) * 60
   );
   const course = flightState && createCourseLine(flightState, tickTimesS);
   return {

@@ -11,12 +11,11 @@ import { ListRow } from '@/core/components/list-row';
 import { RowGroup, Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
-import { UNKNOWN_VALUE } from '@/core/units/formatter';
 import { useRecordingFeature } from '@/features/recording/presentation/recording-context';
 
 import { sortByDistance, type Waypoint } from '../../domain/waypoint';
 import { useWaypointActions } from '../use-waypoint-actions';
-import { useBearingTo, useDistanceTo } from '../use-waypoint-course';
+import { describeCourse, useBearingTo, useDistanceTo } from '../use-waypoint-course';
 import { getWaypointSymbol } from '../waypoint-style';
 import { useWaypoints, useWaypointStore } from '../waypoints-context';
 
@@ -40,11 +39,7 @@ function WaypointRow({ waypoint, onPress }: { waypoint: Waypoint; onPress: () =>
           icon={icon}
           iconColor={color}
           title={name}
-          subtitle={
-            distance === UNKNOWN_VALUE
-              ? t('waypoints.waitingForPosition')
-              : `${distance} · ${bearing}`
-          }
+          subtitle={describeCourse(distance, bearing)}
           onPress={onPress}
         />
       </Column>

@@ -1,14 +1,12 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Target from 'lucide-react-native/icons/target';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { Button } from '@/core/components/button';
-import { Figure, FigureGrid } from '@/core/components/figure';
 import { IconButton } from '@/core/components/icon-button';
 import { IconDisc } from '@/core/components/icon-disc';
 import { Column } from '@/core/components/layout';
-import { Card } from '@/core/components/section';
 import { Sheet } from '@/core/components/sheet';
 import { useDisclosure } from '@/core/components/use-disclosure';
 import type { LatLon } from '@/core/geo/coordinates';
@@ -17,7 +15,7 @@ import { useFormatter } from '@/features/settings/presentation/settings-context'
 import { useElevationM } from '@/features/terrain/presentation/use-elevation';
 
 import { useWaypointActions } from '../use-waypoint-actions';
-import { useBearingTo, useDistanceTo } from '../use-waypoint-course';
+import { describeCourse, useBearingTo, useDistanceTo } from '../use-waypoint-course';
 import { getWaypointSymbol } from '../waypoint-style';
 import { useWaypoints } from '../waypoints-context';
 import type { Waypoint } from '../../domain/waypoint';
@@ -33,24 +31,22 @@ interface WaypointSheetProps {
   readonly renderExtras?: (waypoint: Waypoint) => ReactNode;
 }
 
-function WaypointFigures({ position }: { readonly position: LatLon }) {
-  const elevation = useFormatter().altitude(useElevationM(position));
-  return (
-    <Card>
-      <FigureGrid>
-        <Figure label={t('waypoints.distance')} {...useDistanceTo(position)} />
-        <Figure label={t('waypoints.bearing')} {...useBearingTo(position)} />
-        <Figure label={t('waypoints.elevation')} {...elevation} />
-      </FigureGrid>
-    </Card>
-  );
+function useDescription(position: LatLon | null): string {
+  const [distance, bearing] = [useDistanceTo(position).text, useBearingTo(position).text];
+  const elevation = useFormatter().altitude(useElevationM(position)).text;
+  return `${describeCourse(distance, bearing)}\n${t('waypoints.elevation', { elevation })}`;
 }
 
-/** Renders nothing once the waypoint is deleted, here or on another device. */
+/** Closes when the waypoint is deleted, here or on another device. */
 export function WaypointSheet({ waypointId, renderExtras, ...sheetProps }: WaypointSheetProps) {
   const waypoint = useWaypoints().find(({ id }) => id === waypointId);
   const { toggleActive, deleteWaypoint } = useWaypointActions();
   const renameDialog = useDisclosure();
+  const description = useDescription(waypoint?.position ?? null);
+  const { onClose } = sheetProps;
+  useEffect(() => {
+    if (!waypoint) onClose();
+  }, [waypoint, onClose]);
   if (!waypoint) return null;
 
   return (
@@ -58,6 +54,7 @@ export function WaypointSheet({ waypointId, renderExtras, ...sheetProps }: Waypo
       <Sheet
         {...sheetProps}
         title={waypoint.name}
+        subtitle={description}
         leading={<IconDisc {...getWaypointSymbol(waypoint)} />}
         actions={
           <IconButton icon={Pencil} label={t('waypoints.rename')} onPress={renameDialog.open} />
@@ -66,7 +63,6 @@ export function WaypointSheet({ waypointId, renderExtras, ...sheetProps }: Waypo
         initialDetentIndex={0}
       >
         <Column gap="md">
-          <WaypointFigures position={waypoint.position} />
           <Button
             size="flight"
             icon={Target}
@@ -79,10 +75,7 @@ export function WaypointSheet({ waypointId, renderExtras, ...sheetProps }: Waypo
             icon={Trash}
             variant="neutral"
             label={t('waypoints.delete')}
-            onPress={() => {
-              deleteWaypoint(waypoint);
-              sheetProps.onClose();
-            }}
+            onPress={() => deleteWaypoint(waypoint)}
           />
         </Column>
       </Sheet>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { InstrumentPanel } from '@/core/components/instrument-panel';
@@ -15,10 +15,12 @@ import { TurnArrow } from './turn-arrow';
 
 const ROW_HEIGHT = 24;
 const MARKER_SIZE = 18;
-const ARROW_WIDTH = 62;
+const ARROW_WIDTH = 68;
 /** The panel's padding and border, above and below together. */
 const FRAME_HEIGHT = 12;
 const MIN_ROW_COUNT = 3;
+/** On a small phone the ladder would otherwise take the map's whole left edge. */
+const MAX_WINDOW_FRACTION = 0.27;
 
 interface PinnedLadderProps {
   readonly steering: Steering;
@@ -29,7 +31,8 @@ interface PinnedLadderProps {
 export function PinnedLadder({ steering, maxHeight }: PinnedLadderProps) {
   const format = useFormatter();
   const { figure, bestRow } = useLadderStyles();
-  const rowCount = Math.floor((maxHeight - FRAME_HEIGHT) / ROW_HEIGHT);
+  const height = Math.min(maxHeight, useWindowDimensions().height * MAX_WINDOW_FRACTION);
+  const rowCount = Math.floor((height - FRAME_HEIGHT) / ROW_HEIGHT);
   if (rowCount < MIN_ROW_COUNT) return null;
 
   const rows = selectNearbyRows(steering, rowCount).reverse();
@@ -47,7 +50,13 @@ export function PinnedLadder({ steering, maxHeight }: PinnedLadderProps) {
             <AppText variant="tag" maxFontSizeMultiplier={1.05} style={figure}>
               {formatRowHeight(row, format).value}
             </AppText>
-            <TurnArrow steering={steering} row={row} width={ARROW_WIDTH} height={ROW_HEIGHT} />
+            <TurnArrow
+              isCompact
+              steering={steering}
+              row={row}
+              width={ARROW_WIDTH}
+              height={ROW_HEIGHT}
+            />
           </Row>
         ))}
       </Column>

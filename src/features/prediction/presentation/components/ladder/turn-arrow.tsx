@@ -1,21 +1,24 @@
 import Svg, { Circle, Line, Polygon, Text } from 'react-native-svg';
 
+import { t } from '@/core/i18n/translate';
 import { useTheme } from '@/core/theme/theme';
 import { fonts, spacing } from '@/core/theme/tokens';
 
 import type { Steering, SteeringRow } from '../../../domain/compute-steering';
 import { getRowColor } from '../../describe-steering';
 
-/** The turn that a full-length arrow stands for. Few steps keep the arrows from rescaling often. */
-const FULL_SCALES_DEG = [20, 45, 90, 180];
+/** The turn that a full-length arrow stands for. Steps keep the arrows from rescaling often. */
+const FULL_SCALES_DEG = [15, 25, 35, 45, 60, 90, 135, 180];
 const MIN_ARROW_LENGTH = 7;
-const FORECAST_FILL_OPACITY = 0.3;
+const FORECAST_FILL_OPACITY = 0.4;
 
 interface TurnArrowProps {
   readonly steering: Steering;
   readonly row: SteeringRow;
   readonly width: number;
   readonly height: number;
+  /** Leaves out the degree sign. */
+  readonly isCompact?: boolean;
 }
 
 function findFullScaleDeg({ rows }: Steering): number {
@@ -31,14 +34,16 @@ function createArrowPoints(x: number, y: number, length: number, thickness: numb
 }
 
 /** A row's turn as an arrow from the centre line: solid when measured, pale when forecast. */
-export function TurnArrow({ steering, row, width, height }: TurnArrowProps) {
+export function TurnArrow({ steering, row, width, height, isCompact }: TurnArrowProps) {
   const { colors } = useTheme();
   const [x, y] = [width / 2, height / 2];
   const turnDeg = Math.round(row.turnDeg ?? 0);
   const direction = turnDeg < 0 ? -1 : 1;
   const length = ((x - spacing.xxs) * Math.abs(turnDeg)) / findFullScaleDeg(steering);
   const thickness = Math.round(height * 0.58);
-  const fontSize = Math.round(height * 0.52);
+  const fontSize = Math.round(height * 0.48);
+  const side = t(turnDeg < 0 ? 'prediction.ladder.leftSymbol' : 'prediction.ladder.rightSymbol');
+  const label = `${side}${Math.abs(turnDeg)}`;
   const isMeasured = row.wind?.source === 'measured';
   const paint = {
     fill: getRowColor(steering, row),
@@ -74,7 +79,7 @@ export function TurnArrow({ steering, row, width, height }: TurnArrowProps) {
           fontFamily={fonts.bold}
           fontSize={fontSize}
         >
-          {`${Math.abs(turnDeg)}°`}
+          {isCompact ? label : `${label}°`}
         </Text>
       )}
     </Svg>

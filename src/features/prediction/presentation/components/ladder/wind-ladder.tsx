@@ -130,6 +130,6 @@ const styles = StyleSheet.create({
   height: { width: 56 },
   arrows: { marginLeft: spacing.sm, overflow: 'hidden' },
   track: { width: 38, fontVariant: ['tabular-nums'] },
-  speed: { width: 40 },
+  speed: { width: 38 },
   source: { width: 56, paddingRight: spacing.xs + spacing.xxs },
 });

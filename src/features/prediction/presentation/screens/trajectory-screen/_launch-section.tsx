@@ -49,6 +49,7 @@ function LaunchPicker({ draft: { launch }, onChange }: DraftEditorProps) {
   return (
     <PickerRow
       icon={BalloonIcon}
+      subtitle={t('prediction.trajectory.launch.hint')}
       label={t('prediction.trajectory.launch.label')}
       options={places.map((place) => ({ value: place, label: describePlace(place) }))}
       value={selected ?? launch}
@@ -115,17 +116,14 @@ function DurationEditor({ draft: { durationS }, onChange }: DraftEditorProps) {
 
 export function LaunchSection(props: DraftEditorProps) {
   return (
-    <Section
-      title={t('prediction.trajectory.launch.title')}
-      footnote={t('prediction.trajectory.launch.hint')}
-    >
+    <Section title={t('prediction.trajectory.launch.title')}>
+      <RowGroup>
+        <LaunchPicker {...props} />
+      </RowGroup>
       <Card>
         <StartEditor {...props} />
         <DurationEditor {...props} />
       </Card>
-      <RowGroup>
-        <LaunchPicker {...props} />
-      </RowGroup>
     </Section>
   );
 }

@@ -13,12 +13,19 @@ import type { PlanDraft } from './_use-plan-draft';
 
 const CHART_HEIGHT = 150;
 const HEADROOM_FACTOR = 1.15;
+const QUARTER_HOUR_S = 900;
 const GRADIENT_ID = 'profile-ramp';
 
 interface ProfileChartProps {
   readonly draft: PlanDraft;
   readonly selectedIndex: number;
   readonly onSelect: (stageIndex: number) => void;
+}
+
+/** Returns at most four multiples of a quarter hour, before the end of the axis. */
+function listTickTimesS(durationS: number): number[] {
+  const intervalS = Math.ceil(durationS / 4 / QUARTER_HOUR_S) * QUARTER_HOUR_S;
+  return Array.from({ length: Math.ceil(durationS / intervalS) }, (_, index) => index * intervalS);
 }
 
 /** The height that the balloon can fly, with a handle at each stage's chosen height. */
@@ -39,7 +46,7 @@ export function ProfileChart({ draft, selectedIndex, onSelect }: ProfileChartPro
       height={CHART_HEIGHT}
       xAxis={{
         domain: [0, durationS],
-        ticks: [1, 3, 5].map((index) => index * stageS),
+        ticks: listTickTimesS(durationS),
         formatTick: (elapsedS) => formatTime(startAtMs + elapsedS * SECOND_MS),
       }}
       yAxis={{ domain: [0, chartTop] }}

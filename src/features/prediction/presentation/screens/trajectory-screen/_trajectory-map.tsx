@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { BackButton } from '@/core/components/back-button';
 import { BalloonIcon } from '@/core/components/balloon-icon';
@@ -6,7 +6,9 @@ import type { LatLon } from '@/core/geo/coordinates';
 import { createCircleRing } from '@/core/geo/great-circle';
 import { t } from '@/core/i18n/translate';
 import type { MapLayer } from '@/core/platform/map/map-scene';
+import type { MapViewport } from '@/core/platform/map/map-view';
 import { hues } from '@/core/theme/tokens';
+import { useHazardLayers } from '@/features/hazards/presentation/layers/use-hazard-layers';
 import { SheetMap } from '@/features/map/presentation/components/sheet-map';
 import type { Waypoint } from '@/features/waypoints/domain/waypoint';
 import { useWaypointLayer } from '@/features/waypoints/presentation/waypoint-layer';
@@ -38,11 +40,13 @@ function createLaunchLayer(position: LatLon | null): MapLayer {
 
 export function TrajectoryMap(props: TrajectoryMapProps) {
   const { launchPosition, trajectory, sheetFraction, onChange } = props;
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
   const launchAtWaypoint = useCallback(
     ({ name, position }: Waypoint) => onChange({ launch: { kind: 'waypoint', name, position } }),
     [onChange]
   );
   const layers = [
+    ...useHazardLayers(viewport),
     useWaypointLayer(launchAtWaypoint),
     useMemo(() => createTrajectoryLayer(trajectory, 'planning'), [trajectory]),
     useMemo(() => createLaunchLayer(launchPosition), [launchPosition]),
@@ -58,6 +62,7 @@ export function TrajectoryMap(props: TrajectoryMapProps) {
       layers={layers}
       fittedPositions={positions}
       sheetFraction={sheetFraction}
+      onViewportChange={setViewport}
       onPress={(position) => onChange({ launch: { kind: 'point', position } })}
     >
       <BackButton variant="floating" />
