@@ -67,7 +67,7 @@ export function createDefaultSettings(regionCode: string | null): Settings {
     outdoorBrightness: 0.5,
     markerStyle: 'balloon',
     headingLineStyle: 'solid',
-    headingLineMinutes: 5,
+    headingLineMinutes: 20,
     warningSound: true,
     warningSpeech: true,
     fields: [
