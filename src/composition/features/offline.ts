@@ -3,7 +3,10 @@ import { createFileRegionTileStorage } from '@/features/offline/data/file-region
 import { createStoredRegionListRepository } from '@/features/offline/data/stored-region-list-repository';
 import { createRegionContent } from '@/features/offline/domain/region-content';
 import { createLaunchAreaStore } from '@/features/offline/presentation/stores/launch-area-store';
-import { createRegionStore } from '@/features/offline/presentation/stores/region-store';
+import {
+  createRegionStore,
+  type RegionStoreState,
+} from '@/features/offline/presentation/stores/region-store';
 import { createTileCatalogStore } from '@/features/offline/presentation/stores/tile-catalog-store';
 import type { Recorder } from '@/features/recording/domain/recorder-types';
 import type { Terrain } from '@/features/terrain/domain/terrain';
@@ -11,12 +14,14 @@ import type { Terrain } from '@/features/terrain/domain/terrain';
 import type { AccountContext } from '../account-context';
 import type { HazardsFeature } from './hazards';
 
+const KEEP_AWAKE_TAG = 'offline-download';
+
 export function createOfflineFeature(
   context: AccountContext,
   features: { readonly terrain: Terrain; readonly hazards: HazardsFeature }
 ) {
   const { platform, api, directory, sessionStore, createStoredValue, addCleanup } = context;
-  const { clock, files, createId } = platform;
+  const { clock, files, keepAwake, createId } = platform;
   const { terrain } = features;
   const hazards = features.hazards.repository;
 
@@ -29,6 +34,16 @@ export function createOfflineFeature(
   const launchAreaStore = createLaunchAreaStore(hazards, terrain, clock);
   addCleanup(regionStore.getState().dispose);
   addCleanup(launchAreaStore.getState().dispose);
+
+  // A locked phone would suspend the download.
+  function keepScreenOn({ activities }: RegionStoreState): void {
+    const isRunning = Object.values(activities).some((activity) => activity?.status === 'running');
+    if (isRunning) keepAwake.activate(KEEP_AWAKE_TAG);
+    else keepAwake.deactivate(KEEP_AWAKE_TAG);
+  }
+  keepScreenOn(regionStore.getState());
+  addCleanup(regionStore.subscribe(keepScreenOn));
+  addCleanup(() => keepAwake.deactivate(KEEP_AWAKE_TAG));
 
   function refresh(): void {
     void tileCatalogStore.getState().refresh();

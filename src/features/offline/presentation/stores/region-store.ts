@@ -65,12 +65,12 @@ export function createRegionStore(dependencies: RegionStoreDependencies): Region
 
   async function runDownload(id: string, signal: AbortSignal): Promise<AppError | null> {
     const region = findRegion(id);
-    if (!region) return null;
+    if (!region?.download) return null;
+    // A download that was resumed weeks later is as old as its first part.
+    const downloadedAtMs = region.download.startedAtMs;
     const result = await content
       .download(region, { signal, onProgress: (progress) => patchDownload(id, progress) })
-      .map((sizeBytes) =>
-        patchRegion(id, { sizeBytes, downloadedAtMs: clock.nowMs(), download: null })
-      );
+      .map((sizeBytes) => patchRegion(id, { sizeBytes, downloadedAtMs, download: null }));
     return result.isErr() ? result.error : null;
   }
 

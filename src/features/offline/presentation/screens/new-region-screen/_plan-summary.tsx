@@ -19,7 +19,9 @@ export function PlanSummary({ box, sizeBytes, problem }: PlanSummaryProps) {
   return (
     <Column aria-live="polite">
       <Row wrap justify="space-between" align="baseline">
-        <AppText variant="figure">{box ? formatExtent(box, format) : t('common.loading')}</AppText>
+        <AppText testID="region-extent" variant="figure">
+          {box ? formatExtent(box, format) : t('common.loading')}
+        </AppText>
         {box && problem !== 'tooLarge' && (
           <AppText variant="headline" color={problem ? 'danger' : 'accent'}>
             {t('offline.estimate', { size: formatSize(sizeBytes) })}
