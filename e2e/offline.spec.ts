@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { armRecording, openTab } from './support/flying';
+import { jumpTo } from './support/hazards';
 import {
   frameSmallArea,
   openRegions,
@@ -46,8 +47,7 @@ test('acceptance 08: from a cold start offline, a region renders and warns, and 
   await expect(page.getByText('Simulated map')).toBeVisible();
   await expect(page.getByText('Map unavailable')).toBeHidden();
 
-  await simulator.place(NEAR_POWER_LINE);
-  await simulator.move({ durationS: 30 });
+  await jumpTo(client, NEAR_POWER_LINE);
   await armRecording(client);
   await simulator.move({ durationS: 60, speedMps: 3, climbMps: 1.5 });
   await simulator.move({ durationS: 130, speedMps: 3 });

@@ -69,7 +69,7 @@ func (b *openAirBoundary) setVariable(assignment string) error {
 		// Display zoom and airway width.
 		return nil
 	default:
-		return fmt.Errorf("V %.40q is not X=POSITION, D=+ or D=-", assignment)
+		return fmt.Errorf("variable %.40q is not X=POSITION, D=+ or D=-", assignment)
 	}
 }
 
