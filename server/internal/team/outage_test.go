@@ -21,6 +21,7 @@ import (
 
 	"crownline/server/api"
 	"crownline/server/internal/apptest"
+	"crownline/server/internal/database"
 )
 
 // privateRedis is a redis-server process that a test may stop and pause.
@@ -136,6 +137,30 @@ func TestNoticesAndRemovalCrossInstancesWhileRedisIsDown(t *testing.T) {
 	assert.Equal(t, "n1", expect[api.TeamNoticeEvent](pilot, "notice").Notice.ID)
 	pilot.send(message{"type": "remove", "userId": crew.AccountID})
 	assert.Equal(t, api.TeamEndedEventReasonRemoved, expect[api.TeamEndedEvent](crew, "ended").Reason)
+}
+
+func TestCodesCannotBeTriedWhileRedisIsDown(t *testing.T) {
+	t.Parallel()
+	f, redis := startTeamOnPrivateRedis(t)
+
+	redis.stop()
+
+	assert.Equal(t, api.TeamErrorCodeUnavailable, f.tryCode(f.createUser(), f.team.Code))
+}
+
+func TestOpenSocketsKeepRelayingWithoutPostgreSQL(t *testing.T) {
+	t.Parallel()
+	f := startTeam(t, nil)
+	pilot, crew := f.joinPair(f.Server)
+
+	require.NoError(t, database.Close(f.App.DB))
+
+	pilot.send(message{"type": "notice", "id": "n1", "kind": "landing_soon", "ageMs": 0})
+	assert.Equal(t, api.TeamErrorCodeUnavailable, pilot.expectError())
+	waitForRelay(pilot, crew)
+	pilot.startTalk(1)
+	pilot.sendAudio(1, 0)
+	crew.expectAudio(1, 0)
 }
 
 func TestAudioHeldByAPausedRedisIsNeverPlayed(t *testing.T) {
