@@ -1,9 +1,9 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/core/theme/theme';
-import { fixedColors, hues, sizes } from '@/core/theme/tokens';
+import { fixedColors, hues, radii, sizes, spacing } from '@/core/theme/tokens';
 
 import { ListRow, type ListRowProps } from './list-row';
 
@@ -14,7 +14,7 @@ interface SwitchRowProps extends RowContent {
   readonly onChange: (isOn: boolean) => void;
 }
 
-/** The whole row toggles, so the small switch need not be hit. */
+/** The whole row toggles, so the switch at its end only shows the state. */
 export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
@@ -23,12 +23,8 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
       selection={{ role: 'switch', isChecked: isOn }}
       onPress={() => onChange(!isOn)}
       trailing={
-        <View aria-hidden style={{ pointerEvents: 'none' }}>
-          <Switch
-            value={isOn}
-            trackColor={{ true: hues.blue, false: colors.outline }}
-            thumbColor={fixedColors.white}
-          />
+        <View style={[styles.track, isOn ? styles.trackOn : { backgroundColor: colors.outline }]}>
+          <View style={styles.thumb} />
         </View>
       }
     />
@@ -52,3 +48,16 @@ export function RadioRow({ isSelected, onSelect, ...content }: RadioRowProps) {
     />
   );
 }
+
+const THUMB_SIZE = 26;
+
+const styles = StyleSheet.create({
+  track: { width: 2 * THUMB_SIZE, padding: spacing.xxs, borderRadius: radii.round },
+  trackOn: { alignItems: 'flex-end', backgroundColor: hues.blue },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.round,
+    backgroundColor: fixedColors.white,
+  },
+});

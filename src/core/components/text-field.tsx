@@ -93,10 +93,10 @@ export function TextField({
 
 const useStyles = createThemedStyles((colors) => ({
   box: {
-    backgroundColor: colors.fill,
+    backgroundColor: colors.surface,
     borderRadius: radii.control,
     borderWidth: sizes.instrumentBorder,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
