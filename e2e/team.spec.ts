@@ -1,4 +1,4 @@
-import { TEST_TONE_FREQUENCY_HZ } from '../dev/fakes/fake-voice';
+import { TEST_TONE_AMPLITUDE, TEST_TONE_FREQUENCY_HZ } from '../dev/fakes/fake-voice';
 import { createAccount } from './support/accounts';
 import type { Client, Device } from './support/client';
 import { type ClientOptions, expect, test } from './support/fixtures';
@@ -50,8 +50,9 @@ test('acceptance 10: the crew hear the pilot while the button is held', async ({
     .poll(async () => (await getOutputs(crew)).voiceSegments)
     .toContainEqual(
       expect.objectContaining({
+        // Within 10 Hz, and within one mu-law step.
         frequencyHz: expect.closeTo(TEST_TONE_FREQUENCY_HZ, -1.3),
-        peakAmplitude: expect.closeTo(16_000, -3),
+        peakAmplitude: expect.closeTo(TEST_TONE_AMPLITUDE, -3),
       })
     );
   await expect(findTalkButton(pilot)).toHaveText('On air');

@@ -6,8 +6,9 @@ import type { MicrophoneService, PcmAudio, VoicePlaybackService } from '@/core/p
 import type { DeviceOutputs, PlayedVoiceSegment } from './device-outputs';
 import { createFakePermission, type FakePermission } from './fake-device-state';
 
-/** The pitch of the tone that stands in for a voice. */
+/** The tone that stands in for a voice. */
 export const TEST_TONE_FREQUENCY_HZ = 440;
+export const TEST_TONE_AMPLITUDE = 16_000;
 
 export interface FakeMicrophone extends MicrophoneService, FakePermission {
   /** Delivers `audio` only while capturing. */
@@ -18,7 +19,8 @@ export interface FakeMicrophone extends MicrophoneService, FakePermission {
 export function createTestTone(durationMs: number, sampleRateHz = 16_000): PcmAudio {
   const samples = Int16Array.from(
     { length: (durationMs * sampleRateHz) / 1000 },
-    (_, index) => 16_000 * Math.sin((2 * Math.PI * TEST_TONE_FREQUENCY_HZ * index) / sampleRateHz)
+    (_, index) =>
+      TEST_TONE_AMPLITUDE * Math.sin((2 * Math.PI * TEST_TONE_FREQUENCY_HZ * index) / sampleRateHz)
   );
   return { samples, sampleRateHz };
 }

@@ -6,7 +6,7 @@ import {
   type VoicePlaybackService,
 } from '@/core/platform/voice';
 
-import { TEST_TONE_FREQUENCY_HZ } from '../fakes/fake-voice';
+import { TEST_TONE_AMPLITUDE, TEST_TONE_FREQUENCY_HZ } from '../fakes/fake-voice';
 
 const RENDER_QUANTA_PER_BUFFER = 8;
 const CAPTURE_WORKLET = `registerProcessor('capture', class extends AudioWorkletProcessor {
@@ -24,7 +24,7 @@ const CAPTURE_WORKLET = `registerProcessor('capture', class extends AudioWorklet
 async function connectSource(context: AudioContext, capture: AudioNode): Promise<() => void> {
   if (navigator.webdriver) {
     const tone = new OscillatorNode(context, { frequency: TEST_TONE_FREQUENCY_HZ });
-    tone.connect(new GainNode(context, { gain: 0.5 })).connect(capture);
+    tone.connect(new GainNode(context, { gain: TEST_TONE_AMPLITUDE / 0x8000 })).connect(capture);
     tone.start();
     return () => tone.stop();
   }

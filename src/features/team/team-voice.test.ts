@@ -103,6 +103,15 @@ test('a denied microphone starts no talk', async () => {
   expect(listSentMessages(app, 'ptt_start')).toEqual([]);
 });
 
+test('pressing while another member talks leaves the microphone off', () => {
+  sendTalk(1);
+
+  getTalk().press();
+
+  expect(getTalk().transmitter).toEqual({ status: 'cutOff', reason: 'busy' });
+  expect(app.platform.microphone.isCapturing()).toBe(false);
+});
+
 test.each<[string, () => void]>([
   ['busy', () => sendToApp(app, { type: 'ptt_refused', ...OTHER_TALK, talkId: getOwnTalkId() })],
   ['disconnected', () => getPeer(app).close()],

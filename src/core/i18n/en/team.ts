@@ -68,7 +68,7 @@ export const team = {
   talk: {
     label: 'Hold to talk',
     toggleHint: 'With a screen reader, double-tap to start and again to stop.',
-    hint: 'The whole team hears you',
+    hint: 'Everyone hears you',
     caption: 'Talk',
     onAir: 'On air',
     transmitting: 'You are talking',

@@ -41,8 +41,9 @@ export function createTeamClient(dependencies: Dependencies) {
   });
   const isPilot = () => membership.getSession()?.team.pilotId === userId;
   const positions = createPositionReporter({ connection, notices, isPilot, clock });
-  const transmitter = createVoiceTransmitter(connection, microphone);
   const receiver = createVoiceReceiver({ connection, playback, getMonotonicMs });
+  const isFloorTaken = () => receiver.getSpeakerId() !== null;
+  const transmitter = createVoiceTransmitter({ connection, microphone, isFloorTaken });
 
   return {
     connection,

@@ -1,4 +1,4 @@
-import { err, errAsync, ok, okAsync, type Result, ResultAsync } from 'neverthrow';
+import { err, errAsync, ok, type Result, ResultAsync } from 'neverthrow';
 
 import { type AppError, createAppError } from '@/core/errors/app-error';
 import type { Clock } from '@/core/platform/clock';
@@ -127,13 +127,17 @@ export function createTeamMembership(dependencies: Dependencies) {
       code.length === TEAM_CODE_LENGTH
         ? repository.sendPendingDeparture().andThen(() => new ResultAsync(requestJoin(code)))
         : errAsync(createAppError('invalidInput', `code has ${code.length} characters`)),
-    /** Picks up a team that the account has joined on another phone or before a reinstall. */
-    restoreFromServer: (): ResultAsync<void, AppError> =>
-      getSession()
-        ? okAsync()
-        : repository.findCurrent().map((team) => {
-            if (team && !getSession() && !resolveJoin) adoptTeam(team);
-          }),
+    /** Picks up a team that was joined on another phone, and a limit that a purchase has raised. */
+    refresh(): ResultAsync<void, AppError> {
+      const knownTeamId = getSession()?.team.id;
+      return repository.findCurrent().map((team) => {
+        const session = getSession();
+        const isSuperseded = resolveJoin !== null || session?.team.id !== knownTeamId;
+        if (team === null || isSuperseded) return;
+        if (session?.team.id === team.id) setSession({ ...session, team });
+        else adoptTeam(team);
+      });
+    },
     /** Takes effect on this phone at once, also offline. */
     leave(): void {
       const session = getSession();

@@ -35,8 +35,8 @@ export function useTeamRole(): 'pilot' | 'crew' | null {
   return useTeamSession(({ team }) => (team.pilotId === id ? 'pilot' : 'crew'));
 }
 
-/** Looks for a team that this phone does not know of, whenever the calling screen comes to the front. */
-export function useTeamRestore(): void {
-  const restoreFromServer = useTeam((team) => team.restoreFromServer);
-  useFocusEffect(useCallback(() => void restoreFromServer(), [restoreFromServer]));
+/** Reads the team from the server whenever the calling screen comes to the front. */
+export function useTeamRefresh(): void {
+  const refresh = useTeam((team) => team.refresh);
+  useFocusEffect(useCallback(() => void refresh(), [refresh]));
 }

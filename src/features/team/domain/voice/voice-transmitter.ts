@@ -18,8 +18,14 @@ export type TransmitterState =
 
 const IDLE: TransmitterState = { status: 'idle' };
 
+interface Dependencies {
+  readonly connection: TeamConnection;
+  readonly microphone: MicrophoneService;
+  readonly isFloorTaken: () => boolean;
+}
+
 /** Streams the microphone while the talk button is held. */
-export function createVoiceTransmitter(connection: TeamConnection, microphone: MicrophoneService) {
+export function createVoiceTransmitter({ connection, microphone, isFloorTaken }: Dependencies) {
   const state = createObservable<TransmitterState>(IDLE);
   let talk: { readonly talkId: number; readonly framer: AudioFramer } | null = null;
 
@@ -40,6 +46,8 @@ export function createVoiceTransmitter(connection: TeamConnection, microphone: M
   /** It does not wait for the floor: the server discards the frames of a refused talk. */
   function start(): void {
     if (talk || !connection.isJoined()) return;
+    // On iOS, opening the microphone would end the playback of the member who is talking.
+    if (isFloorTaken()) return state.set({ status: 'cutOff', reason: 'busy' });
     const talkId = Math.floor(Math.random() * TALK_ID_COUNT);
     const framer = createAudioFramer(talkId, (frame) =>
       connection.send({ type: 'ptt_chunk', frame })

@@ -9,6 +9,7 @@ import { useRecordingFeature } from '@/features/recording/presentation/recording
 
 import { listRetrieveTargets } from '../../domain/retrieve';
 import type { MembershipState } from '../../domain/team-membership';
+import { findPilot } from '../../domain/team-session';
 import { useTeamFeature } from '../team-context';
 
 /** Room for labels and buttons around the points, as a fraction of their extent. */
@@ -18,8 +19,10 @@ const MIN_MARGIN_M = 400;
 function listTeamPoints(state: MembershipState, includesCrew: boolean): LatLon[] {
   if (state.status === 'none') return [];
   const members = includesCrew ? state.session.members : [];
+  const landingPoint = findPilot(state.session)?.position?.landingPoint;
   return [
     ...listRetrieveTargets(state.session).map(({ position }) => position),
+    ...(landingPoint ? [landingPoint] : []),
     ...members.flatMap(({ position }) => position ?? []),
   ];
 }

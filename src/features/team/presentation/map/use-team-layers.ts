@@ -4,6 +4,7 @@ import { useNowMs } from '@/core/context/use-now-ms';
 import type { MapLayer } from '@/core/platform/map/map-scene';
 import { HOUR_MS, SECOND_MS } from '@/core/units/time-format';
 import { useUser } from '@/features/account/presentation/account-context';
+import { STALE_AFTER_MS } from '@/features/flight/domain/estimation/flight-state';
 import { createLandingLayer } from '@/features/prediction/presentation/layers/landing-layer';
 import { useRecording } from '@/features/recording/presentation/recording-context';
 
@@ -34,21 +35,26 @@ function useOwnMemberLayer(): MapLayer {
   return useMemo(() => createOwnMemberLayer(role, index ?? 1, position), [role, index, position]);
 }
 
+/** An old prediction stays as the best guess of where to search, but without its time to landing. */
+function usePredictionLayer(): MapLayer {
+  const balloon = useTeamSession((session) => findPilot(session)?.position);
+  const isStale = useNowMs(SECOND_MS) - (balloon?.fixAtMs ?? 0) > STALE_AFTER_MS;
+  return useMemo(() => {
+    const point = balloon?.landingPoint ?? null;
+    return createLandingLayer({
+      point: point && isStale ? { ...point, timeToLandingS: null } : point,
+      area: balloon?.landingArea ?? null,
+    });
+  }, [balloon, isStale]);
+}
+
 /** The whole team as the crew see it, bottom first. */
 export function useTeamLayers(): MapLayer[] {
   const session = useTeamSession((current) => current);
   const trail = session?.trail;
-  const balloon = session && findPilot(session)?.position;
   return [
     useMemo(() => createTrailLayer(trail ?? []), [trail]),
-    useMemo(
-      () =>
-        createLandingLayer({
-          point: balloon?.landingPoint ?? null,
-          area: balloon?.landingArea ?? null,
-        }),
-      [balloon]
-    ),
+    usePredictionLayer(),
     useMemo(
       () => createFieldLayer(session ? listRetrieveTargets(session)[0] : undefined),
       [session]

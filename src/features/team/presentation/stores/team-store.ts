@@ -15,7 +15,7 @@ export interface TeamStoreState {
   readonly connection: 'connecting' | 'connected' | 'disconnected';
   readonly create: () => ResultAsync<void, AppError>;
   readonly join: (code: string) => ResultAsync<void, AppError>;
-  readonly restoreFromServer: () => ResultAsync<void, AppError>;
+  readonly refresh: () => ResultAsync<void, AppError>;
   readonly leave: () => void;
   readonly removeMember: (userId: string) => void;
   readonly sendNotice: (kind: NoticeKind, location?: NoticeLocation) => void;
@@ -34,7 +34,7 @@ export function createTeamStore(
     connection: 'connecting',
     create: membership.create,
     join: membership.join,
-    restoreFromServer: membership.restoreFromServer,
+    refresh: membership.refresh,
     leave: () => membership.leave(),
     removeMember: (userId) => connection.send({ type: 'remove', userId }),
     sendNotice: (kind, location) => notices.send(kind, location),

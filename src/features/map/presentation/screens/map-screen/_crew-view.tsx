@@ -17,7 +17,7 @@ import { OpenInMapsButton } from '@/features/team/presentation/components/open-i
 import { TeamMapControls } from '@/features/team/presentation/components/team-map-controls';
 import { TeamMap } from '@/features/team/presentation/map/team-map';
 import { useTeamCamera } from '@/features/team/presentation/map/use-team-camera';
-import { useTeamRestore, useTeamRole } from '@/features/team/presentation/team-context';
+import { useTeamRefresh, useTeamRole } from '@/features/team/presentation/team-context';
 
 import { BaseLayerPicker } from './_base-layer-picker';
 import { CameraControls } from './_camera-controls';
@@ -29,17 +29,21 @@ const LAYERS_DETENTS = [0.6];
 type CrewSheet = 'messages' | 'layers';
 
 function CrewDock({ onOpenSheet }: { readonly onOpenSheet: (sheet: CrewSheet) => void }) {
+  const hasTeam = useTeamRole() !== null;
   return (
     <Row gap="md" style={styles.dock}>
-      <OpenInMapsButton style={styles.wideButton} />
-      <FlightButton
-        icon={MessageSquare}
-        label={t('team.messages.title')}
-        caption={t('team.messages.title')}
-        disabled={useTeamRole() === null}
-        onPress={() => onOpenSheet('messages')}
-        style={styles.button}
-      />
+      {hasTeam && (
+        <>
+          <OpenInMapsButton style={styles.wideButton} />
+          <FlightButton
+            icon={MessageSquare}
+            label={t('team.messages.title')}
+            caption={t('team.messages.title')}
+            onPress={() => onOpenSheet('messages')}
+            style={styles.button}
+          />
+        </>
+      )}
       <FlightButton
         icon={Layers}
         label={t('map.layers.title')}
@@ -59,7 +63,7 @@ export function CrewView() {
   const [sheet, setSheet] = useState<CrewSheet | null>(null);
   const [zoom, setZoom] = useState(0);
   const sheetProps = { topInset: layout.sheetTopInset, onClose: () => setSheet(null) };
-  useTeamRestore();
+  useTeamRefresh();
 
   /** Following chooses the zoom too, so a manual zoom ends it. */
   function zoomTo(nextZoom: number): void {

@@ -1,9 +1,9 @@
-import { useTeamRestore, useTeamRole } from '../../team-context';
+import { useTeamRefresh, useTeamRole } from '../../team-context';
 import { ActiveTeam } from './_active-team';
 import { NoTeam } from './_no-team';
 
 export function TeamScreen() {
   const role = useTeamRole();
-  useTeamRestore();
+  useTeamRefresh();
   return role === null ? <NoTeam /> : <ActiveTeam role={role} />;
 }
