@@ -75,7 +75,7 @@
   background: #14161a;
   color: white;
 }
-.shell .buttons input {
+.shell .buttons label input {
   position: absolute;
   width: 0;
   opacity: 0;

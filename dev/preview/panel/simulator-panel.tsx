@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { LAUNCH_SITE } from '../../simulator/simulated-world';
 import type { PermissionName, SimulatorControls } from '../../simulator/simulator-controls';
 import { loadDeviceSettings } from '../storage/device-settings';
+import { TeamSection } from './team-section';
 
 const TIME_SCALES = [1, 10, 60];
 const PERMISSION_LABELS: readonly [PermissionName, string][] = [
@@ -130,6 +131,7 @@ export function SimulatorPanel({ controls }: PanelProps) {
   return (
     <>
       <FlightSection controls={controls} />
+      <TeamSection />
       <DeviceSection controls={controls} />
       {brightnessLevel !== null && <p>Screen brightness: {Math.round(brightnessLevel * 100)}%</p>}
       {spokenTexts.length > 0 && <p>Last spoken: “{spokenTexts.at(-1)}”</p>}
