@@ -51,7 +51,8 @@ export function SheetMap({
   return (
     <View
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      // A covered screen can report no height, which must not remount the map.
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
     >
       {height > 0 && (
         <BaseMap

@@ -4,8 +4,9 @@ import type { LatLon } from '@/core/geo/coordinates';
 import { createCircleRing } from '@/core/geo/great-circle';
 import { t } from '@/core/i18n/translate';
 import type { MapLayer, MapMarker, MapPolygon } from '@/core/platform/map/map-scene';
+import { createBoundaryLine } from '@/core/platform/map/map-style';
 import { applyOpacity } from '@/core/theme/color-ramp';
-import { hues } from '@/core/theme/tokens';
+import { fixedColors, hues } from '@/core/theme/tokens';
 import { formatShortAge, SECOND_MS } from '@/core/units/time-format';
 
 const AREA_FILL_OPACITY = 0.2;
@@ -17,13 +18,19 @@ interface DrawnLanding {
   readonly area: (LatLon & { readonly radiusM: number; readonly opacity?: number }) | null;
 }
 
-function createAreaPolygon(area: NonNullable<DrawnLanding['area']>): MapPolygon {
+function createAreaShapes(area: NonNullable<DrawnLanding['area']>) {
   const { radiusM, opacity = 1 } = area;
-  return {
+  const polygon: MapPolygon = {
     id: 'area',
     ring: createCircleRing(area, radiusM),
     stroke: { color: applyOpacity(hues.green, opacity), width: 2.5 },
     fillColor: applyOpacity(hues.green, AREA_FILL_OPACITY * opacity),
+  };
+  // The white rim keeps the circle visible on forest and on the dimmed map.
+  const outlineColor = applyOpacity(fixedColors.white, opacity);
+  return {
+    polygons: [polygon],
+    lines: [{ ...createBoundaryLine(polygon), id: 'rim', outlineColor }],
   };
 }
 
@@ -41,7 +48,7 @@ function createPointMarker(point: NonNullable<DrawnLanding['point']>): MapMarker
 export function createLandingLayer({ point, area }: DrawnLanding, id = 'landing'): MapLayer {
   return {
     id,
-    polygons: area ? [createAreaPolygon(area)] : [],
+    ...(area && createAreaShapes(area)),
     markers: point ? [createPointMarker(point)] : [],
   };
 }

@@ -27,8 +27,10 @@ interface WaypointSheetProps {
   readonly waypointId: string;
   readonly topInset: number;
   readonly onClose: () => void;
-  /** Other features' content for the waypoint, shown under the main action. */
+  /** Other features' actions for the waypoint, shown first. */
   readonly renderExtras?: (waypoint: Waypoint) => ReactNode;
+  /** Shown while the waypoint is the active one. */
+  readonly activeDetails?: ReactNode;
 }
 
 function useDescription(position: LatLon | null): string {
@@ -38,12 +40,12 @@ function useDescription(position: LatLon | null): string {
 }
 
 /** Closes when the waypoint is deleted, here or on another device. */
-export function WaypointSheet({ waypointId, renderExtras, ...sheetProps }: WaypointSheetProps) {
+export function WaypointSheet(props: WaypointSheetProps) {
+  const { waypointId, renderExtras, activeDetails, topInset, onClose } = props;
   const waypoint = useWaypoints().find(({ id }) => id === waypointId);
   const { toggleActive, deleteWaypoint } = useWaypointActions();
   const renameDialog = useDisclosure();
   const description = useDescription(waypoint?.position ?? null);
-  const { onClose } = sheetProps;
   useEffect(() => {
     if (!waypoint) onClose();
   }, [waypoint, onClose]);
@@ -52,7 +54,8 @@ export function WaypointSheet({ waypointId, renderExtras, ...sheetProps }: Waypo
   return (
     <>
       <Sheet
-        {...sheetProps}
+        topInset={topInset}
+        onClose={onClose}
         title={waypoint.name}
         subtitle={description}
         leading={<IconDisc {...getWaypointSymbol(waypoint)} />}
@@ -63,6 +66,7 @@ export function WaypointSheet({ waypointId, renderExtras, ...sheetProps }: Waypo
         initialDetentIndex={0}
       >
         <Column gap="md">
+          {renderExtras?.(waypoint)}
           <Button
             size="flight"
             icon={Target}
@@ -70,7 +74,7 @@ export function WaypointSheet({ waypointId, renderExtras, ...sheetProps }: Waypo
             label={t(waypoint.isActive ? 'waypoints.deactivate' : 'waypoints.activate')}
             onPress={() => toggleActive(waypoint)}
           />
-          {renderExtras?.(waypoint)}
+          {waypoint.isActive && activeDetails}
           <Button
             icon={Trash}
             variant="neutral"

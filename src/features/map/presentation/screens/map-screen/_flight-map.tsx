@@ -3,7 +3,10 @@ import { useMemo } from 'react';
 import { t } from '@/core/i18n/translate';
 import type { MapLayer } from '@/core/platform/map/map-scene';
 import type { MapInsets, MapViewport } from '@/core/platform/map/map-view';
-import { useHazardLayers } from '@/features/hazards/presentation/layers/use-hazard-layers';
+import {
+  useDrawnView,
+  useHazardLayers,
+} from '@/features/hazards/presentation/layers/use-hazard-layers';
 import { useAreaHitTest } from '@/features/hazards/presentation/use-area-hit-test';
 import { usePredictionLayers } from '@/features/prediction/presentation/layers/use-prediction-layers';
 import { useRecording } from '@/features/recording/presentation/recording-context';
@@ -53,7 +56,7 @@ export function FlightMap(props: FlightMapProps) {
     ...useHazardLayers(props.viewport),
     ...useLiveTrackLayers(),
     ...usePredictionLayers(),
-    useWaypointLayer(openWaypoint),
+    useWaypointLayer(useDrawnView(props.viewport)?.box, openWaypoint),
     useTrafficLayer(props.viewport, () => props.onOpenSheet({ type: 'traffic' })),
     useMembersLayer(),
     useOwnPositionLayer(),

@@ -49,12 +49,8 @@ export function MapSheets({ sheet, topInset, mapCenter, onOpenSheet, onClose }: 
       return (
         <WaypointSheet
           waypointId={sheet.waypointId}
-          renderExtras={(waypoint) => (
-            <>
-              {waypoint.isActive && <BestHeightCard />}
-              <LandHereButton waypoint={waypoint} />
-            </>
-          )}
+          renderExtras={(waypoint) => <LandHereButton waypoint={waypoint} />}
+          activeDetails={<BestHeightCard />}
           topInset={topInset}
           onClose={onClose}
         />

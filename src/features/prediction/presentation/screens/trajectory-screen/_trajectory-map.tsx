@@ -8,7 +8,10 @@ import { t } from '@/core/i18n/translate';
 import type { MapLayer } from '@/core/platform/map/map-scene';
 import type { MapViewport } from '@/core/platform/map/map-view';
 import { hues } from '@/core/theme/tokens';
-import { useHazardLayers } from '@/features/hazards/presentation/layers/use-hazard-layers';
+import {
+  useDrawnView,
+  useHazardLayers,
+} from '@/features/hazards/presentation/layers/use-hazard-layers';
 import { SheetMap } from '@/features/map/presentation/components/sheet-map';
 import type { Waypoint } from '@/features/waypoints/domain/waypoint';
 import { useWaypointLayer } from '@/features/waypoints/presentation/waypoint-layer';
@@ -47,7 +50,7 @@ export function TrajectoryMap(props: TrajectoryMapProps) {
   );
   const layers = [
     ...useHazardLayers(viewport),
-    useWaypointLayer(launchAtWaypoint),
+    useWaypointLayer(useDrawnView(viewport)?.box, launchAtWaypoint),
     useMemo(() => createTrajectoryLayer(trajectory, 'planning'), [trajectory]),
     useMemo(() => createLaunchLayer(launchPosition), [launchPosition]),
   ];
