@@ -14,11 +14,11 @@ import { t } from '@/core/i18n/translate';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 import { useElevationM } from '@/features/terrain/presentation/use-elevation';
 
+import type { Waypoint } from '../../domain/waypoint';
 import { useWaypointActions } from '../use-waypoint-actions';
 import { describeCourse, useBearingTo, useDistanceTo } from '../use-waypoint-course';
 import { getWaypointSymbol } from '../waypoint-style';
 import { useWaypoints } from '../waypoints-context';
-import type { Waypoint } from '../../domain/waypoint';
 import { RenameDialog } from './rename-dialog';
 
 const DETENTS = [0.6, 1];

@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pin from 'lucide-react-native/icons/pin';
 
 import { Button } from '@/core/components/button';
+import { LoadingState } from '@/core/components/empty-state';
 import { Figure, FigureGrid } from '@/core/components/figure';
 import { Notice } from '@/core/components/notice';
 import { Card } from '@/core/components/section';
@@ -14,7 +15,6 @@ import { formatTime } from '@/core/units/time-format';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 import type { ForecastSet } from '@/features/weather/domain/forecast/forecast';
 import type { PlaceDataView } from '@/features/weather/presentation/use-place-weather';
-import { LoadingState } from '@/core/components/empty-state';
 
 import { getPlanEndMs, type PlannedTrajectory } from '../../../domain/plan/planned-trajectory';
 import { isSameTrajectory, summarizePath } from '../../../domain/plan/summarize-trajectory';
