@@ -106,10 +106,10 @@ export const hazards = {
     count: { one: '1 area', other: '{count} areas' },
     add: 'Add an area',
     import: 'Import a file',
-    emptyTitle: 'Keep landowners on your side',
+    emptyTitle: 'Keep landowners happy',
     emptyMessage:
       'Mark livestock, crops and refused land, or import your club’s GPX, KML or KMZ file. You are warned before you fly into an area too low.',
-    minimumHeight: 'Stay above {height}',
+    minimumHeight: 'Min. {height}',
     noLanding: 'No landing',
     noLimit: 'No minimum height',
     mapLabel: 'Map of your sensitive areas',

@@ -92,9 +92,11 @@ export function createObstacleLayerBuilder(
     const labelled = new Set(
       removeOverlapping([...structures, ...labelledLines], view.zoom, LABEL_SPACING)
     );
-    const markers = [...structures, ...labelledLines.filter((line) => labelled.has(line))].map(
-      (item) => createMarker(item, labelled.has(item))
-    );
+    // Labelled symbols come last, so that no neighbour covers their labels.
+    const markers = [
+      ...structures.filter((item) => !labelled.has(item)).map((item) => createMarker(item, false)),
+      ...[...labelled].map((item) => createMarker(item, true)),
+    ];
     return {
       layers: [{ id: 'obstacles', lines: lines.map(({ obstacle }) => getLine(obstacle)), markers }],
       isComplete: drawn.length === visible.length && canLoadViewport('obstacles', view.box),

@@ -1,6 +1,6 @@
-import { createAirspace, createPosition, indexHazards } from '@dev/hazard-samples/hazard-builders';
 import { createFakeApi } from '@dev/fakes/api/fake-api';
 import { createTestApp, disposeTestApps } from '@dev/fakes/api/test-app';
+import { createAirspace, createPosition, indexHazards } from '@dev/hazard-samples/hazard-builders';
 import { act, renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 

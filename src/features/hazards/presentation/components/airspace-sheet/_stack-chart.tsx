@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { Line, Rect, Text } from 'react-native-svg';
 
-import { type ChartScale, ChartFrame } from '@/core/components/chart/chart-frame';
+import { ChartFrame, type ChartScale } from '@/core/components/chart/chart-frame';
 import { t } from '@/core/i18n/translate';
 import { useTheme } from '@/core/theme/theme';
 import { fonts, spacing, typography } from '@/core/theme/tokens';

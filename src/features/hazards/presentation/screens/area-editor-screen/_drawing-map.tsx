@@ -25,10 +25,10 @@ import {
   MIN_CORNER_COUNT,
   type SensitiveAreaBody,
 } from '../../../domain/sensitive-area';
+import { type AreaFormValues, createRadiusSchema } from '../../area-form';
 import { getAreaColor } from '../../hazard-styles';
 import { createAreaShapes } from '../../layers/area-shapes';
 import { useStartCamera } from '../../use-start-camera';
-import { type AreaFormValues, createRadiusSchema } from '../../area-form';
 
 const HANDLE_SIZE = 14;
 /** An imported outline can have hundreds of corners; only the last ones get a dot. */

@@ -21,9 +21,9 @@ import { useToast } from '@/core/toast/toast-context';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 
 import type { SensitiveArea } from '../../../domain/sensitive-area';
+import { createAreaFormSchema, createAreaFormValues } from '../../area-form';
 import { useHazardsFeature } from '../../hazards-context';
 import { AreaFields } from './_area-fields';
-import { createAreaFormSchema, createAreaFormValues } from '../../area-form';
 import { DrawingMap } from './_drawing-map';
 
 export function NewAreaScreen() {
