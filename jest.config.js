@@ -29,6 +29,7 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       moduleNameMapper: {
         ...moduleNameMapper,
+        '^flatbush$': '<rootDir>/node_modules/flatbush/flatbush.js',
         '^lucide-react-native/icons/(.*)$':
           '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       },
