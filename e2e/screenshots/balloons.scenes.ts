@@ -22,11 +22,15 @@ const FLEET = [
   }),
 ];
 
-async function scrollTo(page: Page, text: string | RegExp): Promise<void> {
+async function scrollTo(
+  page: Page,
+  text: string | RegExp,
+  block: 'start' | 'end' = 'start'
+): Promise<void> {
   await page
     .getByText(text)
     .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    .evaluate((element, options) => element.scrollIntoView(options), { block });
 }
 
 scene('balloons without a profile', async ({ openClient, capture }) => {
@@ -64,15 +68,16 @@ scene('balloons profiles', async ({ openClient, capture }) => {
 });
 
 scene('balloons load calculator', async ({ openClient, capture }) => {
-  const { page } = await openClient({
+  const client = await openClient({
     account: await createAccountWithBalloons(...FLEET),
     path: '/load',
   });
+  const { page } = client;
   await expect(findField(page, 'Site altitude')).toHaveValue('600');
   await fillFields(page, { Temperature: '12', 'Max altitude': '1200', Baggage: '12' });
   await addPassenger(page, 1, '78', 'First guest');
   await addPassenger(page, 2, '64', 'Second guest');
-  await scrollTo(page, /^Morning Star$/);
+  await scrollTo(page, /^Morning Star$/, 'end');
   await capture('load-within');
 
   await scrollTo(page, 'On board');
@@ -82,8 +87,14 @@ scene('balloons load calculator', async ({ openClient, capture }) => {
   await capture('load-chart');
 
   await addPassenger(page, 3, '135');
-  await scrollTo(page, /^Morning Star$/);
+  await scrollTo(page, /^Morning Star$/, 'end');
   await capture('load-over');
+
+  await findButton(page, 'Save').click();
+  const listSheets = async () => (await client.api.get('/load-sheets')).data.records;
+  await expect.poll(listSheets).toHaveLength(1);
+  await client.reload(`/load/${(await listSheets())[0].id}`);
+  await capture('load-saved-sheet');
 });
 
 scene('balloons gas in flight', async ({ openClient, capture }) => {
@@ -107,8 +118,14 @@ scene('balloons gas in flight', async ({ openClient, capture }) => {
   await capture('gas-cylinder');
 
   await findButton(page, 'Set level').click();
-  await scrollTo(page, 'Time left');
+  await findButton(page, 'Close').click();
+  await findButton(page, 'Gas').click();
   await capture('gas-in-flight');
+
+  await page.getByRole('button', { name: /^Burn rate/ }).click();
+  await capture('gas-rate');
+  await findButton(page, 'Cancel').click();
+  await capture('gas-rates');
 
   await findCylinder(page, 'Cylinder 2').click();
   await fillFields(page, { 'Gauge reading': '16' });

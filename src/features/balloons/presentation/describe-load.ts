@@ -26,18 +26,20 @@ export interface SheetLine {
 const ONE_DECIMAL = { decimalCount: 1 };
 const BAR_EXTENT_PERCENT = 97;
 
-/** Rounds down to whole displayed units, so that the least excess never reads as zero. */
-function roundMarginKg(marginKg: number, format: Formatter): number {
-  return format.convertFromInput('mass', Math.floor(format.convertForDisplay('mass', marginKg)));
+/** Subtracts the figures as displayed, so that they add up. The least excess shows as one unit. */
+function roundMarginKg(load: Load, format: Formatter): number {
+  const roundMass = (massKg: number) => Math.round(format.convertForDisplay('mass', massKg));
+  const margin = roundMass(load.bindingLimit.massKg) - roundMass(load.totalMassKg);
+  return format.convertFromInput('mass', load.isOverLimit ? Math.min(-1, margin) : margin);
 }
 
 export function formatMargin(load: Load | null, format: Formatter): FormattedValue {
-  return format.mass(load && roundMarginKg(load.marginKg, format), { signed: true });
+  return format.mass(load && roundMarginKg(load, format), { signed: true });
 }
 
-export function describeMargin({ marginKg, isOverLimit }: Load, format: Formatter): string {
-  const mass = format.mass(Math.abs(roundMarginKg(marginKg, format))).text;
-  return t(isOverLimit ? 'balloons.load.overBy' : 'balloons.load.spare', { mass });
+export function describeMargin(load: Load, format: Formatter): string {
+  const mass = format.mass(Math.abs(roundMarginKg(load, format))).text;
+  return t(load.isOverLimit ? 'balloons.load.overBy' : 'balloons.load.spare', { mass });
 }
 
 export function describeBindingLimit({ bindingLimit, lift }: Load, format: Formatter): string {

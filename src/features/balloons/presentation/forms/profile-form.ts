@@ -14,10 +14,14 @@ import {
 } from './field-schemas';
 
 const DEFAULT_MAX_ENVELOPE_TEMP_C = 120;
+/** Round figures in each unit, since the error message names them. */
+const VOLUME_RANGES = { m3: { min: 100, max: 100_000 }, ft3: { min: 4000, max: 3_500_000 } };
 const ICAO_ADDRESS_PATTERN = /^[0-9A-F]{6}$/;
 
 export function createVolumeSchema(format: Formatter) {
-  return createQuantitySchema(format, 'volume', { min: 100, max: 100_000 });
+  const { min, max } = VOLUME_RANGES[format.units.volume];
+  const convertToM3 = (volume: number) => format.convertFromInput('volume', volume);
+  return createQuantitySchema(format, 'volume', { min: convertToM3(min), max: convertToM3(max) });
 }
 
 export function createProfileSchema(format: Formatter) {

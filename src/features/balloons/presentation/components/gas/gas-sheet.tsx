@@ -4,7 +4,6 @@ import CircleOff from 'lucide-react-native/icons/circle-off';
 import { AppText } from '@/core/components/app-text';
 import { BalloonIcon } from '@/core/components/balloon-icon';
 import { Button } from '@/core/components/button';
-import { EmptyState } from '@/core/components/empty-state';
 import { Column } from '@/core/components/layout';
 import { ListRow } from '@/core/components/list-row';
 import { RowGroup, Section } from '@/core/components/section';
@@ -14,9 +13,9 @@ import { t } from '@/core/i18n/translate';
 import { findActiveCylinder } from '../../../domain/gas/gas-supply';
 import { useBalloons, useBalloonsFeature, useGas } from '../../balloons-context';
 import type { GasEstimate } from '../../stores/gas-store';
-import { CylinderIcon } from '../cylinder-icon';
 import { CylinderRack } from './cylinder-rack';
 import { EndurancePanel } from './endurance-panel';
+import { GasPrompt } from './gas-prompt';
 import { GasRateRows, MeasuredRateNotice } from './gas-rate-rows';
 import { RefillButton } from './refill-button';
 import { useGasCommands } from './use-gas-commands';
@@ -43,8 +42,7 @@ function GasContent() {
   if (estimate.supply.cylinders.length > 0) return <GasPanel estimate={estimate} />;
   const { id, name } = estimate.profile;
   return (
-    <EmptyState
-      icon={CylinderIcon}
+    <GasPrompt
       title={t('balloons.gas.noCylindersTitle')}
       message={t('balloons.gas.noCylindersMessage', { name })}
     >
@@ -52,7 +50,7 @@ function GasContent() {
         label={t('balloons.gas.addCylinders')}
         onPress={() => router.push(`/balloons/${id}`)}
       />
-    </EmptyState>
+    </GasPrompt>
   );
 }
 
@@ -61,13 +59,12 @@ function BalloonChoice() {
   const { select } = useBalloonsFeature().profileStore.getState();
   if (profiles.length === 0) {
     return (
-      <EmptyState
-        icon={CylinderIcon}
+      <GasPrompt
         title={t('balloons.gas.noBalloonTitle')}
         message={t('balloons.gas.noBalloonMessage')}
       >
         <Button label={t('balloons.add')} onPress={() => router.push('/balloons/new')} />
-      </EmptyState>
+      </GasPrompt>
     );
   }
   return (
