@@ -31,7 +31,10 @@ export function launchTestApp(api: FakeApi, platform: FakePlatform): TestApp {
   runningApps.add(dependencies);
 
   return {
-    ...dependencies,
+    // Not a spread: Babel would compile it to a copy, which reads the getter below at once.
+    sessionStore: dependencies.sessionStore,
+    accountStore: dependencies.accountStore,
+    dispose: () => dependencies.dispose(),
     platform,
     get account() {
       const state = dependencies.accountStore.getState();
