@@ -12,7 +12,7 @@ import {
 
 /** A part of the Map tab that no panel, marker or hazard covers at the launch site. */
 const MAP_PATCH = { x: 20, y: 470, width: 60, height: 60 };
-/** 500 m west of the warning distance from the power line that runs north to south. */
+/** 1 km west of the simulated power line that runs north to south. */
 const NEAR_POWER_LINE = { lat: 47.8, lon: 11.2268, altitudeMslM: 600 };
 
 function countMapColors(page: Page): Promise<number> {

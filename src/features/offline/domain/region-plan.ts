@@ -1,5 +1,5 @@
-import { computeBoxCenter, computeLongitudeSpanDeg } from '@/core/geo/bounding-box';
 import { toRadians } from '@/core/geo/angles';
+import { computeBoxCenter, computeLongitudeSpanDeg } from '@/core/geo/bounding-box';
 import type { BoundingBox } from '@/core/geo/coordinates';
 import { METRES_PER_DEGREE } from '@/core/geo/local-projection';
 import { countTiles, listTiles, type TileCoordinate } from '@/core/geo/web-mercator';

@@ -1,7 +1,7 @@
 import type { BoundingBox, LatLon } from '@/core/geo/coordinates';
 import type { MapLayer } from '@/core/platform/map/map-scene';
 import { applyOpacity } from '@/core/theme/color-ramp';
-import { hues } from '@/core/theme/tokens';
+import type { Palette } from '@/core/theme/palettes';
 
 import type { OfflineRegion } from '../domain/offline-region';
 
@@ -15,11 +15,11 @@ export function listCorners({ south, west, north, east }: BoundingBox): LatLon[]
 }
 
 /** Complete regions are solid green; incomplete ones are dashed. */
-export function createRegionOutlines(regions: readonly OfflineRegion[]): MapLayer {
+export function createRegionOutlines(regions: readonly OfflineRegion[], colors: Palette): MapLayer {
   return {
     id: 'offline-regions',
     polygons: regions.map(({ id, box, downloadedAtMs }) => {
-      const color = downloadedAtMs === null ? hues.blue : hues.green;
+      const color = downloadedAtMs === null ? colors.accent : colors.success;
       return {
         id,
         ring: listCorners(box),

@@ -5,13 +5,14 @@ import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/core/components/icon-button';
 import { Column } from '@/core/components/layout';
-import type { BoundingBox } from '@/core/geo/coordinates';
+import type { BoundingBox, LatLon } from '@/core/geo/coordinates';
 import { t } from '@/core/i18n/translate';
 import { computeViewport, MIN_ZOOM } from '@/core/platform/map/map-geometry';
+import type { MapLayer } from '@/core/platform/map/map-scene';
 import type { MapCamera, MapHandle } from '@/core/platform/map/map-view';
 import { applyOpacity } from '@/core/theme/color-ramp';
-import { createThemedStyles } from '@/core/theme/theme';
-import { fixedColors, spacing } from '@/core/theme/tokens';
+import { createThemedStyles, useTheme } from '@/core/theme/theme';
+import { fixedColors, hues, sizes, spacing } from '@/core/theme/tokens';
 import { BaseMap } from '@/features/map/presentation/components/base-map';
 import { useRecordingFeature } from '@/features/recording/presentation/recording-context';
 
@@ -24,27 +25,39 @@ const WORLD_CAMERA: MapCamera = { center: { lat: 47, lon: 8 }, zoom: MIN_ZOOM + 
 const MAX_ZOOM = 14;
 const ZOOM_STEP = 0.5;
 const FRAME_MARGIN = spacing.xxl;
+const FRAME_INSETS = {
+  top: FRAME_MARGIN,
+  right: FRAME_MARGIN,
+  bottom: FRAME_MARGIN,
+  left: FRAME_MARGIN,
+};
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+function createPositionLayer(position: LatLon | undefined): MapLayer {
+  const symbol = { kind: 'dot', color: hues.blue, size: sizes.iconSmall } as const;
+  return { id: 'position', markers: position ? [{ id: 'position', position, symbol }] : [] };
+}
 
 /** A map that moves under a fixed frame. It reports the box inside the frame. */
 export function AreaPicker({ onChange }: { readonly onChange: (box: BoundingBox) => void }) {
   const styles = useStyles();
   const { store } = useRecordingFeature();
+  const { colors } = useTheme();
   const regions = useRegionList();
-  const layers = useMemo(() => [createRegionOutlines(regions)], [regions]);
   const mapRef = useRef<MapHandle>(null);
-  const [initialCamera] = useState(() => {
-    const center = store.getState().flightState?.position;
-    return center ? { center, zoom: INITIAL_ZOOM } : WORLD_CAMERA;
-  });
+  const [position] = useState(() => store.getState().flightState?.position);
+  const initialCamera = position ? { center: position, zoom: INITIAL_ZOOM } : WORLD_CAMERA;
+  const layers = useMemo(
+    () => [createRegionOutlines(regions, colors), createPositionLayer(position)],
+    [regions, colors, position]
+  );
   const [camera, setCamera] = useState<MapCamera>(initialCamera);
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
 
   // The first frame holds the area that arming checks.
   useEffect(() => {
-    if (initialCamera !== WORLD_CAMERA)
-      mapRef.current?.fitPoints(listCorners(getLaunchArea(initialCamera.center)));
-  }, [initialCamera]);
+    if (position) mapRef.current?.fitPoints(listCorners(getLaunchArea(position)));
+  }, [position]);
 
   useEffect(() => {
     if (frame) onChange(computeViewport(camera, { ...frame, insets: NO_INSETS }).bounds);
@@ -60,6 +73,7 @@ export function AreaPicker({ onChange }: { readonly onChange: (box: BoundingBox)
       <BaseMap
         ref={mapRef}
         layers={layers}
+        insets={FRAME_INSETS}
         initialCamera={initialCamera}
         accessibilityLabel={t('offline.new.map')}
         onViewportChange={setCamera}

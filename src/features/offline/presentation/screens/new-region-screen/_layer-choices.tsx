@@ -95,5 +95,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: sizes.instrumentBorder,
     borderColor: colors.divider,
   },
-  checked: { borderColor: colors.accent },
+  checked: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
 }));

@@ -65,17 +65,17 @@ function RegionEditor({ catalog }: { readonly catalog: TileCatalog }) {
       footer={
         <>
           <PlanSummary box={box} sizeBytes={sizeBytes} problem={problem} />
-          <LayerChoices
-            catalog={catalog}
-            chosenIds={chosenIds}
-            storedLayers={layers}
-            onChange={setChosenIds}
-          />
           <SegmentedControl
             label={t('offline.new.detail')}
             options={DETAILS.map((value) => ({ value, label: t(`offline.new.${value}`) }))}
             value={detail}
             onChange={setDetail}
+          />
+          <LayerChoices
+            catalog={catalog}
+            chosenIds={chosenIds}
+            storedLayers={layers}
+            onChange={setChosenIds}
           />
           <Button
             icon={Download}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { t } from '@/core/i18n/translate';
 import { MIN_ZOOM } from '@/core/platform/map/map-geometry';
 import type { MapCamera, MapHandle } from '@/core/platform/map/map-view';
-import { createThemedStyles } from '@/core/theme/theme';
+import { createThemedStyles, useTheme } from '@/core/theme/theme';
 import { radii } from '@/core/theme/tokens';
 import { BaseMap } from '@/features/map/presentation/components/base-map';
 
@@ -16,9 +16,10 @@ const WORLD_CAMERA: MapCamera = { center: { lat: 0, lon: 0 }, zoom: MIN_ZOOM };
 /** A picture of where the regions lie. It ignores touches, so that the list scrolls over it. */
 export const OverviewMap = memo(function OverviewMap() {
   const styles = useStyles();
+  const { colors } = useTheme();
   const regions = useRegionList();
   const mapRef = useRef<MapHandle>(null);
-  const layers = useMemo(() => [createRegionOutlines(regions)], [regions]);
+  const layers = useMemo(() => [createRegionOutlines(regions, colors)], [regions, colors]);
   useEffect(
     () => mapRef.current?.fitPoints(regions.flatMap(({ box }) => listCorners(box))),
     [regions]
