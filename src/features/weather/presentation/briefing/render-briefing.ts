@@ -3,7 +3,12 @@ import { format as formatDate } from 'date-fns/format';
 import { type Html, html } from '@/core/documents/html';
 import { renderPrintedDocument } from '@/core/documents/printed-document';
 import { t } from '@/core/i18n/translate';
-import { formatAge, formatDate as formatFullDate, formatTime } from '@/core/units/time-format';
+import {
+  formatAge,
+  formatDate as formatFullDate,
+  formatDay,
+  formatTime,
+} from '@/core/units/time-format';
 import type { PlannedTrajectory } from '@/features/prediction/domain/plan/planned-trajectory';
 
 import type { AirportWeather } from '../../domain/airport/airport-weather';
@@ -52,6 +57,7 @@ function renderValues(values: readonly LabelledValue[]): Html {
 function renderSummary({ view, qnh }: Briefing): Html {
   const { forecast, format, timeMs } = view;
   const hour = findForecastHour(forecast, timeMs);
+  const sun = computeSunTimes(view.position, timeMs);
   const gusts = { label: t('weather.quantities.gusts'), ...format.speed(hour?.gustMps ?? null) };
   const forecastQnh = t('weather.briefing.forecastQnh', {
     value: format.pressure(hour?.qnhHpa ?? null).text,
@@ -68,7 +74,8 @@ function renderSummary({ view, qnh }: Briefing): Html {
         <b>${describeQnh(qnh, format, view.nowMs)}</b>
       </p>
       <p class="muted">${forecastQnh}</p>
-      ${renderValues(listSunEvents(computeSunTimes(view.position, timeMs)))}
+      <h2>${t('weather.sun.title', { day: formatDay(sun.noonMs) })}</h2>
+      ${renderValues(listSunEvents(sun))}
     </div>
   </section>`;
 }

@@ -66,7 +66,9 @@ function renderPlan(trajectory: PlannedTrajectory): Html {
       stroke-width="${width}"
     />`;
   };
-  const ticks = listTimedPoints(trajectory).map((point) => {
+  const ticks = listTimedPoints(trajectory).map((point, index) => {
+    // Labels alternate sides, so that those of close points do not overlap.
+    const labelOffsetY = index % 2 === 0 ? -9 : 17;
     const { x, y } = project(point);
     const fill = point.elapsedS === 0 ? colors.accent : colors.surface;
     const time = formatPointTime(trajectory, point);
@@ -78,7 +80,7 @@ function renderPlan(trajectory: PlannedTrajectory): Html {
         stroke="${colors.accent}"
         stroke-width="2"
       />
-      <text x="${x}" y="${y}" dx="-5" dy="-8" text-anchor="middle">${time}</text>`;
+      <text x="${x}" y="${y}" dy="${labelOffsetY}" text-anchor="middle">${time}</text>`;
   });
   return html`<svg viewBox="0 0 ${PLAN_WIDTH} ${PLAN_HEIGHT}" font-size="10">
     <rect width="${PLAN_WIDTH}" height="${PLAN_HEIGHT}" rx="8" fill="${colors.background}" />
