@@ -20,7 +20,7 @@ function renderSlot(slot: FlyingSlot, view: WeatherView): Html {
   const rows = listSlotRows(view, slot).map(
     ({ label, unit, cells }) =>
       html`<tr>
-        <td>${label} <span class="muted">${unit}</span></td>
+        <td>${label} <span class="muted">(${unit})</span></td>
         ${cells.map((cell) => renderCell(cell, view))}
       </tr>`
   );
