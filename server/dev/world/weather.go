@@ -26,8 +26,9 @@ type Weather struct {
 func GetWeather(longitude float64, validAt, now time.Time) Weather {
 	solarHour := math.Mod(float64(validAt.Unix())/3600+longitude/15, 24)
 	leadHours := max(validAt.Sub(now).Hours(), 0)
+	peakOffset := (solarHour - 13.5) / 3.2
 	w := Weather{
-		heating:   math.Exp(-math.Pow((solarHour-13.5)/3.2, 2)),
+		heating:   math.Exp(-peakOffset * peakOffset),
 		front:     1 / (1 + math.Exp((36-leadHours)/4)),
 		leadHours: leadHours,
 	}

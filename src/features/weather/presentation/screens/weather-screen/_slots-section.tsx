@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import { format as formatDate } from 'date-fns/format';
+import { router } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 
