@@ -7,7 +7,7 @@ import { ChartFrame } from '@/core/components/chart/chart-frame';
 import { rampColors } from '@/core/theme/color-ramp';
 import { useTheme } from '@/core/theme/theme';
 import { fixedColors } from '@/core/theme/tokens';
-import { formatTime } from '@/core/units/time-format';
+import { formatTime, MINUTE_MS } from '@/core/units/time-format';
 import type { TrackPoint } from '@/features/flight/domain/track-point';
 
 import type { TimeSpan } from '../../../domain/track-analysis';
@@ -51,7 +51,11 @@ export function SeriesChart(props: SeriesChartProps) {
   const valueScale = scaleLinear([lowest, Math.max(lowest + 1, ...allValues)], [0, 1]).nice();
   const [bottom = 0, top = 1] = valueScale.domain();
   const times = [points[0]?.timeMs ?? 0, points.at(-1)?.timeMs ?? 0] as const;
-  const timeTicks = scaleTime().domain(times).ticks(TIME_TICK_COUNT).map(Number);
+  const timeTicks = scaleTime()
+    .domain(times)
+    .ticks(TIME_TICK_COUNT)
+    .map(Number)
+    .filter((timeMs) => timeMs % MINUTE_MS === 0);
   const cursorValue = cursor && readValue(cursor);
 
   return (

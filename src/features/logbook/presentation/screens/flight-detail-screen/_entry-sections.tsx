@@ -50,8 +50,7 @@ export function EntrySections({ flight }: { readonly flight: FlightRecord }) {
             iconColor={hues.slate}
             title={t('logbook.detail.correct')}
             subtitle={isOpenFlight ? t('logbook.detail.stillRecording') : undefined}
-            disabled={isOpenFlight}
-            onPress={() => router.push(`/flights/${id}/times`)}
+            onPress={isOpenFlight ? undefined : () => router.push(`/flights/${id}/times`)}
           />
         )}
         <ListRow

@@ -13,10 +13,10 @@ import type { MapLayer, MapLine, MapMarker } from '@/core/platform/map/map-scene
 import { fixedColors, hues, sizes, spacing } from '@/core/theme/tokens';
 import type { TrackPoint } from '@/features/flight/domain/track-point';
 import { createTrackLine, type TrackScale } from '@/features/flight/presentation/track-line';
+import { SheetMap } from '@/features/map/presentation/components/sheet-map';
 
 import { downsamplePoints } from '../../../domain/track-analysis';
 import { ScaleLegend } from '../../components/scale-legend';
-import { SheetMap } from '@/features/map/presentation/components/sheet-map';
 
 const MAX_DRAWN_POINT_COUNT = 1500;
 const MAX_LEGEND_WIDTH = 260;

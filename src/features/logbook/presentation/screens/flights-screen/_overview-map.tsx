@@ -7,8 +7,8 @@ import type { MapLayer } from '@/core/platform/map/map-scene';
 import { fixedColors } from '@/core/theme/tokens';
 import { formatDate } from '@/core/units/time-format';
 import type { FlightRecord } from '@/features/flight/domain/flight';
-
 import { SheetMap } from '@/features/map/presentation/components/sheet-map';
+
 import { PlanningLinks } from './_planning-links';
 
 const MAX_TRACK_COUNT = 30;
