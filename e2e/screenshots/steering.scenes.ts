@@ -1,5 +1,6 @@
-import { armRecording, findDataField } from '../support/flying';
+import { armRecording, findDataField, openTab } from '../support/flying';
 import { addWaypointAt, closeSheet, openSteerSheet } from '../support/steering';
+import { createTeam } from '../support/team';
 import { expect, scene } from './scene';
 
 /** West of the simulated hazards, whose warnings would cover the sheets. */
@@ -34,6 +35,10 @@ scene('steering in flight', async ({ openClient, capture }) => {
   await capture('steering-landing');
   await simulator.stop();
   await descent;
+
+  await createTeam(client);
+  await openTab(client, 'Map');
+  await capture('steering-pinned-with-team');
 });
 
 scene('steering on the ground', async ({ openClient, capture }) => {

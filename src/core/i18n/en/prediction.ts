@@ -71,7 +71,7 @@ export const prediction = {
     landsAt: 'Lands at',
     height: 'Height',
     limits:
-      'Uses the forecast for the launch point all the way. Terrain and airspace along the path are not checked.',
+      'Uses the forecast for the launch point all the way. Terrain and airspace along the path are not checked, and this map leaves out obstacles.',
     launch: {
       title: 'Launch',
       label: 'From',

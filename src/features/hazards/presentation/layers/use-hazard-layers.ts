@@ -1,5 +1,6 @@
+import { useFocusEffect } from 'expo-router';
 import PawPrint from 'lucide-react-native/icons/paw-print';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import type { MapLayer } from '@/core/platform/map/map-scene';
 import type { MapViewport } from '@/core/platform/map/map-view';
@@ -48,12 +49,16 @@ export function useSensitiveAreaLayers(view: DrawnView | null): DrawnLayers {
   return useMemo(() => (view ? build(index, view) : NOTHING_DRAWN), [build, index, view]);
 }
 
-/** Loads the hazards of the Map tab's viewport, and returns their layers, bottom first. */
-export function useHazardLayers(viewport: MapViewport | null): readonly MapLayer[] {
+/** Loads the hazards of a map's viewport, and returns their layers, bottom first. */
+export function useHazardLayers(
+  viewport: MapViewport | null,
+  { includesObstacles = true } = {}
+): readonly MapLayer[] {
   const { store } = useHazardsFeature();
   const view = useDrawnView(viewport);
   const [showAirspaces] = useSetting('showAirspaces');
-  const [showObstacles] = useSetting('showObstacles');
+  const [isObstacleSettingOn] = useSetting('showObstacles');
+  const showObstacles = isObstacleSettingOn && includesObstacles;
   const [showSensitiveAreas] = useSetting('showSensitiveAreas');
   const cells = useHazards((hazards) => hazards.cells);
 
@@ -72,7 +77,10 @@ export function useHazardLayers(viewport: MapViewport | null): readonly MapLayer
   ];
   const isComplete = drawn.every((layers) => layers.isComplete);
 
-  useEffect(() => store.getState().setViewport(view?.box ?? null), [store, view]);
-  useEffect(() => store.setState({ isMapComplete: isComplete }), [store, isComplete]);
+  // The store has one viewport, which belongs to the map in front.
+  useFocusEffect(useCallback(() => store.getState().setViewport(view?.box ?? null), [store, view]));
+  useFocusEffect(
+    useCallback(() => store.setState({ isMapComplete: isComplete }), [store, isComplete])
+  );
   return [...gapLayers, ...drawn.flatMap(({ layers }) => layers)];
 }

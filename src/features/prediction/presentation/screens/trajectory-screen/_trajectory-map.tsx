@@ -49,7 +49,7 @@ export function TrajectoryMap(props: TrajectoryMapProps) {
     [onChange]
   );
   const layers = [
-    ...useHazardLayers(viewport),
+    ...useHazardLayers(viewport, { includesObstacles: false }),
     useWaypointLayer(useDrawnView(viewport)?.box, launchAtWaypoint),
     useMemo(() => createTrajectoryLayer(trajectory, 'planning'), [trajectory]),
     useMemo(() => createLaunchLayer(launchPosition), [launchPosition]),
