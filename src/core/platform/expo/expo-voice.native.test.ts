@@ -152,7 +152,8 @@ test('Android holds a media session during standby', async () => {
 });
 
 test('the socket handshake carries the Bearer token', () => {
-  const constructor = jest.spyOn(globalThis, 'WebSocket').mockReturnValue({} as WebSocket);
+  const constructor = jest.fn();
+  Object.assign(globalThis, { WebSocket: constructor });
   const listeners = { onOpen: jest.fn(), onFrame: jest.fn(), onClose: jest.fn() };
 
   createNativeSocketService().open('wss://api.invalid/team', 'token', listeners);

@@ -1,7 +1,7 @@
 import { Button } from '@/core/components/button';
 import { t } from '@/core/i18n/translate';
-import { useWaypointActions } from '@/features/waypoints/presentation/use-waypoint-actions';
 import type { Waypoint } from '@/features/waypoints/domain/waypoint';
+import { useWaypointActions } from '@/features/waypoints/presentation/use-waypoint-actions';
 
 import { useTeam, useTeamRole, useTeamSession } from '../team-context';
 import { NOTICE_SYMBOLS } from '../team-symbols';
