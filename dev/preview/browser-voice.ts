@@ -11,12 +11,17 @@ import { TEST_TONE_AMPLITUDE, TEST_TONE_FREQUENCY_HZ } from '../fakes/fake-voice
 const RENDER_QUANTA_PER_BUFFER = 8;
 const CAPTURE_WORKLET = `registerProcessor('capture', class extends AudioWorkletProcessor {
   quanta = [];
+  isOpen = true;
+  constructor() {
+    super();
+    this.port.onmessage = () => (this.isOpen = false);
+  }
   process([[samples]]) {
     if (samples) this.quanta.push([...samples]);
     if (this.quanta.length === ${RENDER_QUANTA_PER_BUFFER}) {
       this.port.postMessage(Float32Array.from(this.quanta.splice(0).flat()));
     }
-    return true;
+    return this.isOpen;
   }
 });`;
 
@@ -33,25 +38,37 @@ async function connectSource(context: AudioContext, capture: AudioNode): Promise
   return () => stream.getTracks().forEach((track) => track.stop());
 }
 
+async function createCaptureContext(): Promise<AudioContext> {
+  const context = new AudioContext();
+  await context.audioWorklet.addModule(
+    `data:text/javascript,${encodeURIComponent(CAPTURE_WORKLET)}`
+  );
+  return context;
+}
+
 /** Captures through Web Audio at the browser's own sample rate. `fake` holds the permission. */
 export function createBrowserMicrophone(fake: MicrophoneService): MicrophoneService {
   const enqueue = createSerialQueue();
   const cleanups: (() => void)[] = [];
+  // Kept between presses, because a new context has to load the worklet again.
+  let captureContext: Promise<AudioContext> | null = null;
   return {
     ...fake,
     start: (_preferredSampleRateHz, onAudio) =>
       enqueue(() =>
         callNative('unavailable', 'starting the microphone', async () => {
-          const context = new AudioContext();
-          cleanups.push(() => void context.close());
-          await context.audioWorklet.addModule(
-            `data:text/javascript,${encodeURIComponent(CAPTURE_WORKLET)}`
-          );
+          captureContext ??= createCaptureContext();
+          const context = await captureContext;
           const capture = new AudioWorkletNode(context, 'capture');
           capture.port.onmessage = ({ data }: MessageEvent<Float32Array>) =>
             onAudio({ samples: convertToInt16(data), sampleRateHz: context.sampleRate });
           capture.connect(context.destination);
-          cleanups.unshift(() => capture.port.close(), await connectSource(context, capture));
+          cleanups.push(() => {
+            capture.port.onmessage = null;
+            capture.port.postMessage('close');
+            capture.disconnect();
+          });
+          cleanups.push(await connectSource(context, capture));
         })
       ),
     stop: () =>
