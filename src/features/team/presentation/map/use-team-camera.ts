@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 
 import { computeBoundingBox, expandBox } from '@/core/geo/bounding-box';
 import type { LatLon } from '@/core/geo/coordinates';
-import { computeDistanceM } from '@/core/geo/great-circle';
+import { computeDestination, computeDistanceM } from '@/core/geo/great-circle';
 import type { MapHandle, MapInsets } from '@/core/platform/map/map-view';
 import { useRecordingFeature } from '@/features/recording/presentation/recording-context';
 
@@ -12,9 +12,15 @@ import type { MembershipState } from '../../domain/team-membership';
 import { findPilot } from '../../domain/team-session';
 import { useTeamFeature } from '../team-context';
 
-/** Room for labels and buttons around the points, as a fraction of their extent. */
-const MARGIN_RATIO = 0.22;
-const MIN_MARGIN_M = 400;
+const MIN_MARGIN_M = 200;
+
+/** Margins are fractions of the points' extent. The crew view has buttons on its map's lower edge. */
+const FRAMINGS = {
+  chase: { includesCrew: false, marginRatio: 0.16, southMarginRatio: 0.4 },
+  wholeTeam: { includesCrew: true, marginRatio: 0.05, southMarginRatio: 0.05 },
+} as const;
+
+type Framing = (typeof FRAMINGS)[keyof typeof FRAMINGS];
 
 function listTeamPoints(state: MembershipState, includesCrew: boolean): LatLon[] {
   if (state.status === 'none') return [];
@@ -27,19 +33,23 @@ function listTeamPoints(state: MembershipState, includesCrew: boolean): LatLon[]
   ];
 }
 
-function computeFrame(points: readonly LatLon[]) {
+function computeFrame(points: readonly LatLon[], { marginRatio, southMarginRatio }: Framing) {
   const box = computeBoundingBox(points);
   if (!box) return null;
   const getCorners = ({ south, west, north, east }: typeof box): [LatLon, LatLon] => [
     { lat: south, lon: west },
     { lat: north, lon: east },
   ];
-  const marginM = Math.max(MIN_MARGIN_M, MARGIN_RATIO * computeDistanceM(...getCorners(box)));
-  return { corners: getCorners(expandBox(box, marginM)), marginM };
+  const extentM = computeDistanceM(...getCorners(box));
+  const marginM = Math.max(MIN_MARGIN_M, marginRatio * extentM);
+  const [southWest, northEast] = getCorners(expandBox(box, marginM));
+  const extraSouthMarginM = (southMarginRatio - marginRatio) * extentM;
+  return { corners: [computeDestination(southWest, 180, extraSouthMarginM), northEast], marginM };
 }
 
 /** Keeps the balloon, its destination and the own position in view until the user moves the map. */
-export function useTeamCamera(insets: MapInsets, { includesCrew = false } = {}) {
+export function useTeamCamera(insets: MapInsets, framingName: keyof typeof FRAMINGS) {
+  const framing = FRAMINGS[framingName];
   const { store } = useTeamFeature();
   const { store: recordingStore } = useRecordingFeature();
   const mapRef = useRef<MapHandle>(null);
@@ -51,9 +61,10 @@ export function useTeamCamera(insets: MapInsets, { includesCrew = false } = {}) 
       if (!isFollowing || insets.top === 0) return;
       let shownCorners: readonly LatLon[] = [];
       function follow(): void {
-        const points = listTeamPoints(store.getState().state, includesCrew);
+        const points = listTeamPoints(store.getState().state, framing.includesCrew);
         const frame = computeFrame(
-          points.concat(recordingStore.getState().flightState?.position ?? [])
+          points.concat(recordingStore.getState().flightState?.position ?? []),
+          framing
         );
         if (!frame) return;
         const isStillFitting = frame.corners.every((corner, index) => {
@@ -67,7 +78,7 @@ export function useTeamCamera(insets: MapInsets, { includesCrew = false } = {}) 
       follow();
       const subscriptions = [store.subscribe(follow), recordingStore.subscribe(follow)];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-    }, [isFollowing, includesCrew, insets, store, recordingStore])
+    }, [isFollowing, framing, insets, store, recordingStore])
   );
 
   return {

@@ -58,7 +58,10 @@ function CrewDock({ onOpenSheet }: { readonly onOpenSheet: (sheet: CrewSheet) =>
 /** The Map tab for whoever chases the balloon. */
 export function CrewView() {
   const layout = useMapLayout();
-  const { mapRef, isFollowing, startFollowing, stopFollowing } = useTeamCamera(layout.mapInsets);
+  const { mapRef, isFollowing, startFollowing, stopFollowing } = useTeamCamera(
+    layout.mapInsets,
+    'chase'
+  );
   const hasTeam = useTeamRole() !== null;
   const [sheet, setSheet] = useState<CrewSheet | null>(null);
   const [zoom, setZoom] = useState(0);

@@ -7,7 +7,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { Column, Row } from '@/core/components/layout';
 import { useDisclosure } from '@/core/components/use-disclosure';
 import { t } from '@/core/i18n/translate';
-import { sizes, spacing } from '@/core/theme/tokens';
+import { spacing } from '@/core/theme/tokens';
 import type { Role } from '@/features/account/domain/user';
 
 import { MessagesSheet } from '../../components/messages-sheet';
@@ -23,16 +23,14 @@ export function ActiveTeam({ role }: { readonly role: Role }) {
   const [mapHeight, setMapHeight] = useState(0);
   const insets = useMemo(
     () => ({
-      top: mapHeight && top + sizes.control,
+      top: mapHeight && top + spacing.xxl,
       right: 0,
       bottom: Math.max(0, mapHeight - top) * INITIAL_DETENT,
       left: 0,
     }),
     [mapHeight, top]
   );
-  const { mapRef, isFollowing, startFollowing, stopFollowing } = useTeamCamera(insets, {
-    includesCrew: true,
-  });
+  const { mapRef, isFollowing, startFollowing, stopFollowing } = useTeamCamera(insets, 'wholeTeam');
 
   return (
     <Column grow>
