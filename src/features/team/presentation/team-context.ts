@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { createRequiredContext } from '@/core/context/create-required-context';
 import { useUser } from '@/features/account/presentation/account-context';
 
+import type { LoggedNotice } from '../domain/notice';
 import type { TeamSession } from '../domain/team-session';
 import type { TalkStore, TalkStoreState } from './stores/talk-store';
 import type { TeamStore, TeamStoreState } from './stores/team-store';
@@ -33,6 +34,13 @@ export function useTeamSession<Selected>(
 export function useTeamRole(): 'pilot' | 'crew' | null {
   const { id } = useUser();
   return useTeamSession(({ team }) => (team.pilotId === id ? 'pilot' : 'crew'));
+}
+
+/** The newest notice that the user has not dismissed. */
+export function useUnreadNotice(): LoggedNotice | null {
+  return useTeamSession(
+    ({ notices }) => notices.filter(({ status }) => status === 'unread').at(-1) ?? null
+  );
 }
 
 /** Reads the team from the server whenever the calling screen comes to the front. */

@@ -15,7 +15,7 @@ import { sizes, spacing } from '@/core/theme/tokens';
 import { formatAge, SECOND_MS } from '@/core/units/time-format';
 
 import type { LoggedNotice } from '../../domain/notice';
-import { useTeam, useTeamSession } from '../team-context';
+import { useTeam, useTeamSession, useUnreadNotice } from '../team-context';
 import { NOTICE_SYMBOLS } from '../team-symbols';
 
 function UnreadNotice({ notice }: { readonly notice: LoggedNotice }) {
@@ -47,12 +47,11 @@ function UnreadNotice({ notice }: { readonly notice: LoggedNotice }) {
 
 /** The newest unread notice until it is tapped, or else the own newest one until it is delivered. */
 export function NoticeBanner() {
-  const notices = useTeamSession((session) => session.notices) ?? [];
-  const unread = notices.filter(({ status }) => status === 'unread').at(-1);
+  const unread = useUnreadNotice();
+  const newest = useTeamSession(({ notices }) => notices.at(-1));
   const hasListener = useTeamSession(({ members }) => members.length > 1);
   if (unread) return <UnreadNotice notice={unread} />;
 
-  const newest = notices.at(-1);
   if (!hasListener || (newest?.status !== 'queued' && newest?.status !== 'stored')) return null;
   const message = t(`team.notices.${newest.kind}`);
   return (
