@@ -34,7 +34,7 @@ func wireTeam(a *App) error {
 	a.Sessions.AddSignOutHook(auth.SignOutHook{Before: team.MarkAccountChanged, After: hub.CloseSession})
 	a.Accounts.AddDeletionHook(account.DeletionHook{
 		Before: func(tx *gorm.DB, deleted account.Account) error { return team.MarkAccountChanged(tx, deleted.ID) },
-		After:  func(ctx context.Context, deleted account.Account) { hub.ForgetAccount(ctx, deleted.ID) },
+		After:  func(_ context.Context, deleted account.Account) { hub.ForgetAccount(deleted.ID) },
 	})
 	promauto.With(a.Metrics).NewGaugeFunc(prometheus.GaugeOpts{
 		Name: "crownline_team_sockets",

@@ -63,11 +63,6 @@ func (l *Limiter) Take(ctx context.Context, name, subject string, limit Limit) e
 	return nil
 }
 
-// Reset deletes subject's count for the limit called name.
-func (l *Limiter) Reset(ctx context.Context, name, subject string) error {
-	return l.limiter.Reset(ctx, l.formatKey(name, subject))
-}
-
 // Forget deletes subject's counts for every limit.
 func (l *Limiter) Forget(ctx context.Context, subject string) error {
 	const scanPageSize = 1000

@@ -99,11 +99,10 @@ func (h *Hub) CloseSession(caller httpserver.Caller) {
 
 // ForgetAccount follows the commit of an account's deletion. Other instances close the account's
 // sockets within versionCheckInterval, through MarkAccountChanged.
-func (h *Hub) ForgetAccount(ctx context.Context, accountID string) {
+func (h *Hub) ForgetAccount(accountID string) {
 	for _, c := range h.listAccountClients(accountID) {
 		c.socket.Close(closeSessionEnded)
 	}
-	h.logFailure("join limit not reset", h.Limiter.Reset(ctx, accountJoinLimitName, accountID))
 }
 
 // HandleSubscribed implements rooms.Listener.

@@ -2,13 +2,15 @@ package weather
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"math"
 	"slices"
 	"sync"
 	"time"
+
+	// It decodes a cached forecast several times faster than encoding/json.
+	"github.com/goccy/go-json"
 
 	"crownline/server/api"
 	"crownline/server/internal/apierror"
