@@ -1,5 +1,10 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite';
-import { deleteDatabaseSync, openDatabaseSync } from 'expo-sqlite';
+import {
+  deleteDatabaseSync,
+  openDatabaseSync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
 import type { DatabaseService } from '../database';
 
@@ -7,10 +12,26 @@ import type { DatabaseService } from '../database';
 const CONNECTION_PRAGMAS =
   'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON;';
 
+/**
+ * Drizzle prepares a statement for each query and never finalizes it, and neither does garbage
+ * collection, so native memory would grow with every fix. The returned client prepares each SQL
+ * text once; closing it finalizes them all.
+ */
+function createCachingClient(client: SQLiteDatabase): SQLiteDatabase {
+  const statementBySql = new Map<string, SQLiteStatement>();
+  const cachingClient: SQLiteDatabase = Object.create(client);
+  cachingClient.prepareSync = (sql) => {
+    const statement = statementBySql.get(sql) ?? client.prepareSync(sql);
+    statementBySql.set(sql, statement);
+    return statement;
+  };
+  return cachingClient;
+}
+
 function openConnection(name: string) {
   const client = openDatabaseSync(name);
   client.execSync(CONNECTION_PRAGMAS);
-  return drizzle(client);
+  return drizzle(createCachingClient(client));
 }
 
 export function createExpoDatabaseService(): DatabaseService {
