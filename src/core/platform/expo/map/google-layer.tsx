@@ -30,6 +30,8 @@ const GoogleLine = memo(function GoogleLine({ line, zIndex }: { line: MapLine; z
         />
       )}
       <Polyline
+        // A mounted line keeps a removed dash pattern, and Android crashes on removed colours.
+        key={`${stroke.dashed ?? false} ${pointColors !== undefined}`}
         coordinates={coordinates}
         strokeColor={stroke.color}
         strokeColors={pointColors && [...pointColors]}

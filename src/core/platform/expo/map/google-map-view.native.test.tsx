@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import NativeMapView, { Marker, UrlTile } from 'react-native-maps';
+import NativeMapView, { Marker, Polyline, UrlTile } from 'react-native-maps';
 
 import type { MapMarker, MapScene } from '../../map/map-scene';
 import type { MapHandle } from '../../map/map-view';
@@ -22,6 +22,7 @@ jest.mock('react-native-maps', () => {
     default: MapView,
     PROVIDER_GOOGLE: 'google',
     Marker: 'Marker',
+    Polyline: 'Polyline',
     UrlTile: 'UrlTile',
   };
 });
@@ -62,10 +63,27 @@ test('the map is Google’s, without its own base layer', () => {
   });
 });
 
-test('iOS cannot zoom beyond the last tile level', () => {
+test('the camera cannot zoom beyond the last tile level', () => {
   render(createTileMap('file:///region/{z}/{x}/{y}.png'));
 
   expect(screen.UNSAFE_getByType(NativeMapView).props.maxZoomLevel).toBe(15);
+});
+
+test('tiles lie below z-index 0, where Android draws every polygon', () => {
+  render(createTileMap('file:///region/{z}/{x}/{y}.png'));
+
+  expect(screen.UNSAFE_getByType(UrlTile).props.zIndex).toBeLessThan(0);
+});
+
+test('a line that loses its point colours is remounted', () => {
+  const points = [CAMERA.center, { lat: 48, lon: 11 }];
+  const line = { id: 'track', points, stroke: { color: 'blue', width: 4 } };
+  render(createMap({ layers: [{ id: 'a', lines: [{ ...line, pointColors: ['red', 'blue'] }] }] }));
+  const colouredLine = screen.UNSAFE_getByType(Polyline);
+
+  screen.rerender(createMap({ layers: [{ id: 'a', lines: [line] }] }));
+
+  expect(screen.UNSAFE_getByType(Polyline) === colouredLine).toBe(false);
 });
 
 test('a changed template remounts its overlay', () => {

@@ -27,9 +27,9 @@ function computeDashUnit({ center, zoom }: MapCamera): number {
   return parallelLengthM / (TILE_SIZE * 2 ** Math.round(zoom));
 }
 
-/** Google Maps for iOS does not upscale tiles, and would be blank beyond their last level. */
+/** Tiles are not upscaled, so the map would be blank beyond their last level. */
 function getMaxZoom({ tileSources }: MapScene): number {
-  if (Platform.OS === 'android' || tileSources.length === 0) return MAX_ZOOM;
+  if (tileSources.length === 0) return MAX_ZOOM;
   return Math.min(MAX_ZOOM, Math.max(...tileSources.map(({ maxZoom }) => maxZoom)));
 }
 

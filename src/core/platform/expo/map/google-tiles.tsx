@@ -1,13 +1,13 @@
-import { memo } from 'react';
-import { Platform } from 'react-native';
+import { memo, useDeferredValue } from 'react';
 import { Polygon, UrlTile } from 'react-native-maps';
 
-import { TILE_SIZE } from '../../map/map-geometry';
+import { MAX_ZOOM, TILE_SIZE } from '../../map/map-geometry';
 import type { MapTileSource } from '../../map/map-scene';
 import { DIMMING_COLOR } from '../../map/map-style';
 
-/** Tiles have z-indexes below this, and layers above it. */
-export const DIMMING_Z_INDEX = 100;
+/** Android draws every polygon at z-index 0, so tiles lie below that, and layers above it. */
+export const DIMMING_Z_INDEX = 0;
+const FIRST_TILE_Z_INDEX = -1000;
 
 /** A polygon's edge takes the short way around the globe, so quarters cover the world. */
 const WORLD_QUARTERS = [-180, -90, 0, 90].map((west) => [
@@ -17,6 +17,24 @@ const WORLD_QUARTERS = [-180, -90, 0, 90].map((west) => [
   { latitude: -85, longitude: west + 90 },
 ]);
 
+function TileOverlay({ source, zIndex }: { source: MapTileSource; zIndex: number }) {
+  // iOS creates the overlay when it receives the template, and loses a z-index that arrived
+  // earlier. The final value therefore follows in a second render.
+  const deferredZIndex = useDeferredValue(zIndex, FIRST_TILE_Z_INDEX - 1);
+  return (
+    <UrlTile
+      urlTemplate={source.urlTemplate}
+      tileSize={TILE_SIZE}
+      minimumZ={source.minZoom}
+      maximumZ={source.maxZoom}
+      // Selects the Android loader that opens `file://` URLs. No level is upscaled: that loader
+      // assumes images of `tileSize` pixels, and shows the wrong part of a larger one.
+      maximumNativeZ={MAX_ZOOM + 1}
+      zIndex={deferredZIndex}
+    />
+  );
+}
+
 interface GoogleTilesProps {
   readonly tileSources: readonly MapTileSource[];
   readonly isDimmed: boolean;
@@ -25,17 +43,12 @@ interface GoogleTilesProps {
 export const GoogleTiles = memo(function GoogleTiles({ tileSources, isDimmed }: GoogleTilesProps) {
   return (
     <>
-      {tileSources.map(({ id, urlTemplate, minZoom, maxZoom }, index) => (
-        <UrlTile
+      {tileSources.map((source, index) => (
+        <TileOverlay
           // A mounted overlay does not reload its tiles when the template changes.
-          key={`${id} ${urlTemplate}`}
-          urlTemplate={urlTemplate}
-          tileSize={TILE_SIZE}
-          minimumZ={minZoom}
-          maximumZ={Platform.OS === 'ios' ? maxZoom : undefined}
-          // On Android this also selects the loader that upscales tiles and opens `file://` URLs.
-          maximumNativeZ={maxZoom}
-          zIndex={index}
+          key={`${source.id} ${source.urlTemplate}`}
+          source={source}
+          zIndex={FIRST_TILE_Z_INDEX + index}
         />
       ))}
       {isDimmed &&
