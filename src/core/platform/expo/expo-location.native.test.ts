@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import type { LocationFix } from '../location';
 import { createExpoLocation } from './expo-location';
@@ -8,6 +9,7 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual<object>('expo-location'),
   getForegroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
@@ -18,13 +20,17 @@ const native = jest.mocked(Location);
 const NOTICE = { title: 'Recording', body: 'Crownline is recording your flight.' };
 const removeWatcher = jest.fn();
 
-function setPermission(status: Location.PermissionStatus): void {
+function setPermission(
+  status: Location.PermissionStatus,
+  details: Pick<Location.LocationPermissionResponse, 'ios' | 'android'> = {}
+): void {
   const granted = status === Location.PermissionStatus.GRANTED;
   native.getForegroundPermissionsAsync.mockResolvedValue({
     status,
     granted,
     canAskAgain: true,
     expires: 'never',
+    ...details,
   });
 }
 
@@ -55,7 +61,9 @@ beforeEach(() => {
   jest.resetAllMocks();
   setPermission(Location.PermissionStatus.GRANTED);
   native.watchPositionAsync.mockResolvedValue({ remove: removeWatcher });
+  native.hasServicesEnabledAsync.mockResolvedValue(true);
 });
+afterEach(() => jest.restoreAllMocks());
 
 test('the task delivers MSL fixes after a background launch, with no update mode started', async () => {
   const { fixes } = createService();
@@ -129,4 +137,34 @@ test('foreground updates start once a denied permission is granted', async () =>
   setPermission(Location.PermissionStatus.GRANTED);
 
   expect((await service.startForegroundUpdates()).isOk()).toBe(true);
+});
+
+test.each([
+  [{ ios: { scope: 'whenInUse', accuracy: 'reduced' } }, 'denied'],
+  [{ ios: { scope: 'whenInUse', accuracy: 'full' } }, 'granted'],
+  [{ android: { accuracy: 'coarse' } }, 'denied'],
+  [{ android: { accuracy: 'fine' } }, 'granted'],
+] as const)('a permission granted with %j is %s', async (details, expected) => {
+  setPermission(Location.PermissionStatus.GRANTED, details);
+
+  expect(await createService().service.getPermission()).toBe(expected);
+});
+
+test('background updates are unavailable while location services are off', async () => {
+  native.hasServicesEnabledAsync.mockResolvedValue(false);
+
+  const result = await createService().service.startBackgroundUpdates(NOTICE);
+
+  expect(result._unsafeUnwrapErr().kind).toBe('unavailable');
+});
+
+test('the Android task ends only after due timers have fired', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  createService();
+  const retrySync = jest.fn();
+  setTimeout(retrySync, 1);
+
+  await runTask([1000]);
+
+  expect(retrySync).toHaveBeenCalled();
 });

@@ -5,6 +5,7 @@ import { AppState, Platform } from 'react-native';
 
 import { type AppError, createAppError } from '@/core/errors/app-error';
 
+import type { PermissionStatus } from '../common';
 import { createEmitter } from '../emitter';
 import type { BackgroundNotice, LocationFix, LocationService } from '../location';
 import { type AltitudeDatum, toLocationFix } from './location-fix';
@@ -33,13 +34,31 @@ function createTaskOptions({ title, body }: BackgroundNotice): Location.Location
   };
 }
 
+/** An approximate position is kilometres off and its fixes are dropped, so it counts as denied. */
+function toPermissionStatus(response: Location.LocationPermissionResponse): PermissionStatus {
+  const { granted, status, ios, android } = response;
+  const isApproximate = ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
+  return granted && isApproximate ? 'denied' : status;
+}
+
+async function getPermission(): Promise<PermissionStatus> {
+  return toPermissionStatus(await Location.getForegroundPermissionsAsync());
+}
+
+/**
+ * In the background, Android runs timers only while a task is in progress. Waiting for one timer
+ * lets every overdue retry and timeout fire. A delay of 0 would bypass the timer queue.
+ */
+function waitForDueTimers(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 1));
+}
+
 function requirePermission(): ResultAsync<void, AppError> {
-  return callNative('unexpected', 'reading the location permission', () =>
-    Location.getForegroundPermissionsAsync()
-  ).andThen(({ granted, status }) =>
-    granted
-      ? okAsync()
-      : errAsync(createAppError('permissionDenied', `location permission is ${status}`))
+  return callNative('unexpected', 'reading the location permission', getPermission).andThen(
+    (status) =>
+      status === 'granted'
+        ? okAsync()
+        : errAsync(createAppError('permissionDenied', `location permission is ${status}`))
   );
 }
 
@@ -48,6 +67,8 @@ function startTask(notice: BackgroundNotice): ResultAsync<void, AppError> {
     // Android refuses to start from the background, where a task of an earlier launch still runs.
     const isBackground = AppState.currentState === 'background';
     if (isBackground && (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))) return;
+    // With location switched off, Android reports success and never delivers a fix.
+    if (!(await Location.hasServicesEnabledAsync())) throw new Error('location services are off');
     await Location.startLocationUpdatesAsync(TASK_NAME, createTaskOptions(notice));
   });
 }
@@ -101,13 +122,15 @@ export function createExpoLocation(): LocationService {
     async ({ data }) => {
       const locations = [...(data?.locations ?? [])].sort((a, b) => a.timestamp - b.timestamp);
       locations.forEach((location) => deliverOnce(location, 'ellipsoid'));
+      if (Platform.OS === 'android') await waitForDueTimers();
     }
   );
 
   return {
     subscribe,
-    getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-    requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+    getPermission,
+    requestPermission: async () =>
+      toPermissionStatus(await Location.requestForegroundPermissionsAsync()),
     startForegroundUpdates: () => {
       watcher ??= startWatcher();
       return watcher.map(() => undefined);

@@ -37,3 +37,12 @@ test('the zero altitude and course of Android are unknown', () => {
     courseDeg: null,
   });
 });
+
+test.each([
+  [25, null],
+  [4, 0],
+])('the zero speed of Android at an accuracy of %d m is %p', (accuracy, expectedMps) => {
+  const location = createLocation({ speed: 0, heading: 0, accuracy });
+
+  expect(toLocationFix(location, 'ellipsoid').speedMps).toBe(expectedMps);
+});
