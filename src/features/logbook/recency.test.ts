@@ -1,6 +1,6 @@
 import { disposeTestApps, type TestApp } from '@dev/fakes/api/test-app';
 import { createOfflineApp, saveEntry } from '@dev/fakes/api/test-logbook';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import {
   evaluateRecency,

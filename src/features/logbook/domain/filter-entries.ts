@@ -1,4 +1,5 @@
-import { format, getYear } from 'date-fns';
+import { format } from 'date-fns/format';
+import { getYear } from 'date-fns/getYear';
 
 import type { LogbookEntry } from './logbook-index';
 

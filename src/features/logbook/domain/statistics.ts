@@ -1,4 +1,4 @@
-import { getMonth } from 'date-fns';
+import { getMonth } from 'date-fns/getMonth';
 
 import type { LogbookEntry } from './logbook-index';
 

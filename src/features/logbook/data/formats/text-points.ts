@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { err, ok, type Result } from 'neverthrow';
 
 import { forEachInSlices } from '@/core/collections/for-each-in-slices';

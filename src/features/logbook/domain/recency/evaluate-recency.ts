@@ -1,4 +1,4 @@
-import { endOfDay } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
 import { ok, Result } from 'neverthrow';
 
 import type { AppError } from '@/core/errors/app-error';

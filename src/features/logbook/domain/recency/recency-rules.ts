@@ -1,4 +1,7 @@
-import { addDays, addMonths, endOfDay, endOfMonth } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { endOfDay } from 'date-fns/endOfDay';
+import { endOfMonth } from 'date-fns/endOfMonth';
 
 import { HOUR_MS } from '@/core/units/time-format';
 import type { FlightType, PilotRole } from '@/features/flight/domain/flight';

@@ -1,4 +1,8 @@
-import { endOfDay, format as formatPattern, isValid, parse, set } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { format as formatPattern } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import { set } from 'date-fns/set';
 import { z } from 'zod';
 
 import { allowEmpty, createQuantitySchema, formatQuantityInput } from '@/core/forms/number-input';

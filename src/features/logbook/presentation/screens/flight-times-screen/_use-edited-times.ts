@@ -1,4 +1,4 @@
-import { clamp } from 'date-fns';
+import { clamp } from 'date-fns/clamp';
 import { useState } from 'react';
 
 import { SECOND_MS } from '@/core/units/time-format';

@@ -1,4 +1,4 @@
-import { format as formatPattern } from 'date-fns';
+import { format as formatPattern } from 'date-fns/format';
 import { useState } from 'react';
 
 import { AppText } from '@/core/components/app-text';

@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { Rect } from 'react-native-svg';
 
 import { ChartFrame } from '@/core/components/chart/chart-frame';

@@ -1,4 +1,4 @@
-import { getYear } from 'date-fns';
+import { getYear } from 'date-fns/getYear';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useCallback, useState } from 'react';
 
