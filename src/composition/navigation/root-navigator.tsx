@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useStore } from 'zustand';
 
+import { DialogOverlayContext } from '@/core/components/dialog';
 import { FallbackScreen } from '@/core/components/fallback-screens';
 import { t } from '@/core/i18n/translate';
 import { useTheme } from '@/core/theme/theme';
@@ -13,7 +14,7 @@ import { SettingsThemeProvider } from '@/features/settings/presentation/settings
 
 import { AccountProviders } from '../account-providers';
 import { useDependencies } from '../dependencies-context';
-import { WarningOverlay } from './warning-overlay';
+import { InFlightWarnings, WarningOverlay } from './warning-overlay';
 
 /** Sign-in and onboarding stand in front of the routes, so an invite link opens after them. */
 export function RootNavigator() {
@@ -44,7 +45,9 @@ export function RootNavigator() {
       <AccountProviders key={accountState.account.userId} account={accountState.account}>
         <SettingsThemeProvider>
           <OnboardingGate>
-            <RouteStack />
+            <DialogOverlayContext value={<InFlightWarnings />}>
+              <RouteStack />
+            </DialogOverlayContext>
             <WarningOverlay />
           </OnboardingGate>
           <ToastHost />

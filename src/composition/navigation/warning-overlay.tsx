@@ -11,8 +11,12 @@ const MAP_PATH = '/';
 /** Shows warnings in flight over every screen but the map, which has them under its instruments. */
 export function WarningOverlay() {
   const isMapShown = usePathname() === MAP_PATH;
+  return isMapShown ? null : <InFlightWarnings />;
+}
+
+export function InFlightWarnings() {
   const isAirborne = useRecording(({ state }) => state.phase === 'airborne');
-  return isAirborne && !isMapShown ? <FloatingBanner /> : null;
+  return isAirborne ? <FloatingBanner /> : null;
 }
 
 function FloatingBanner() {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,9 @@ import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { AppText } from './app-text';
 import { Button, type ButtonProps } from './button';
 import { Column } from './layout';
+
+/** Drawn over every dialog. A dialog has its own native window, which covers all other views. */
+export const DialogOverlayContext = createContext<ReactNode>(null);
 
 interface DialogProps {
   readonly title: string;
@@ -32,6 +35,7 @@ export function Dialog({
 }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const overlay = use(DialogOverlayContext);
   const isSideBySide = actions.length <= 2;
 
   return (
@@ -73,6 +77,7 @@ export function Dialog({
           </View>
         </View>
       </KeyboardAvoidingView>
+      {overlay}
     </Modal>
   );
 }
