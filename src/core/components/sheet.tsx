@@ -95,7 +95,8 @@ export function Sheet({
         </Row>
       </Row>
       {scrolls ? (
-        <BottomSheetScrollView>
+        // Otherwise, with the keyboard open, this view takes the first tap in a child's Dialog.
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}>
             {children}
           </View>

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
-import { ConfirmDialog } from '@/core/components/confirm-dialog';
 import { Dialog } from '@/core/components/dialog';
 import { ErrorNotice } from '@/core/components/error-notice';
 import { Card, Section } from '@/core/components/section';
@@ -46,6 +45,25 @@ function NotesDialog({ flight, onClose }: NotesDialogProps) {
     flights.update(flight.id, { notes: notes.trim() }).match(onClose, setError);
   const cancelEditing = notes === flight.body.notes ? onClose : discardDialog.open;
 
+  // The question reuses this Dialog's modal: iOS cannot dismiss two nested modals at once.
+  if (discardDialog.isOpen) {
+    return (
+      <Dialog
+        title={t('common.discardChanges.title')}
+        message={t('common.discardChanges.message')}
+        onClose={discardDialog.close}
+        actions={[
+          {
+            label: t('common.discardChanges.keepEditing'),
+            variant: 'neutral',
+            onPress: discardDialog.close,
+          },
+          { label: t('common.discardChanges.discard'), variant: 'destructive', onPress: onClose },
+        ]}
+      />
+    );
+  }
+
   return (
     <Dialog
       title={t('logbook.detail.editNotes')}
@@ -64,17 +82,6 @@ function NotesDialog({ flight, onClose }: NotesDialogProps) {
         onChangeText={setNotes}
       />
       <ErrorNotice error={error} />
-      {discardDialog.isOpen && (
-        <ConfirmDialog
-          isDestructive
-          title={t('common.discardChanges.title')}
-          message={t('common.discardChanges.message')}
-          confirmLabel={t('common.discardChanges.discard')}
-          cancelLabel={t('common.discardChanges.keepEditing')}
-          onConfirm={onClose}
-          onClose={discardDialog.close}
-        />
-      )}
     </Dialog>
   );
 }
