@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createSampleFiles } from '../../dev/samples/sample-flights';
 import { createSampleDraft } from '../../dev/fakes/sample-balloon';
+import { createSampleFiles } from '../../dev/samples/sample-flights';
 import {
   addPassenger,
   createAccountWithBalloons,
