@@ -188,6 +188,17 @@ describe('a crew member', () => {
     expect(listTargetKinds()).toEqual(['balloon']);
   });
 
+  test('is not led back to the previous leg’s field after another liftoff', () => {
+    for (const kind of ['intended_field', 'landed'] as const) {
+      sendToApp(app, { type: 'notice', notice: createNotice({ id: kind, kind, location: FIELD }) });
+      app.platform.clock.advance(MINUTE_MS);
+    }
+
+    sendBalloonPosition();
+
+    expect(listTargetKinds()).toEqual(['balloon']);
+  });
+
   test('keeps the start of a long trail, in at most 600 points', () => {
     for (let index = 0; index < 2_000; index += 1) sendBalloonPosition({ lat: 47 + index / 1000 });
 

@@ -18,6 +18,12 @@ export function findCurrentLanding(session: TeamSession): Notice | null {
   return hasLiftedOff ? null : landing;
 }
 
+/** The intended field, unless the balloon has landed since: the next leg ends somewhere else. */
+export function findCurrentField({ intendedField, landing }: TeamSession): Notice | null {
+  const hasLanded = intendedField && landing && landing.sentAtMs > intendedField.sentAtMs;
+  return hasLanded ? null : intendedField;
+}
+
 function createTargets(
   kind: RetrieveTarget['kind'],
   location: LatLon | null | undefined,
@@ -31,7 +37,7 @@ export function listRetrieveTargets(session: TeamSession): RetrieveTarget[] {
   const landing = findCurrentLanding(session);
   if (landing) return createTargets('landing', landing.location, landing.sentAtMs);
 
-  const { intendedField } = session;
+  const intendedField = findCurrentField(session);
   const position = findPilot(session)?.position;
   const prediction = position?.landingArea ?? position?.landingPoint;
   return [

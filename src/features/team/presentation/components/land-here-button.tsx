@@ -3,13 +3,14 @@ import { t } from '@/core/i18n/translate';
 import type { Waypoint } from '@/features/waypoints/domain/waypoint';
 import { useWaypointActions } from '@/features/waypoints/presentation/use-waypoint-actions';
 
+import { findCurrentField } from '../../domain/retrieve';
 import { useTeam, useTeamRole, useTeamSession } from '../team-context';
 import { NOTICE_SYMBOLS } from '../team-symbols';
 
 /** Makes `waypoint` the intended field, and the active waypoint. Only a team's pilot sees it. */
 export function LandHereButton({ waypoint }: { readonly waypoint: Waypoint }) {
   const { position, name } = waypoint;
-  const field = useTeamSession(({ intendedField }) => intendedField?.location);
+  const field = useTeamSession((session) => findCurrentField(session)?.location);
   const sendNotice = useTeam((team) => team.sendNotice);
   const { toggleActive } = useWaypointActions();
   if (useTeamRole() !== 'pilot') return null;

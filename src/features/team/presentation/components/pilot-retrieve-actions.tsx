@@ -5,13 +5,14 @@ import { RowGroup, Section } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { useRecording } from '@/features/recording/presentation/recording-context';
 
+import { findCurrentField } from '../../domain/retrieve';
 import { useTeam, useTeamSession } from '../team-context';
 import { NOTICE_SYMBOLS } from '../team-symbols';
 import { formatCoordinates, useRetrieveActions } from '../use-retrieve-actions';
 
 export function PilotRetrieveActions() {
   const flightState = useRecording((recording) => recording.flightState);
-  const field = useTeamSession(({ intendedField }) => intendedField?.location);
+  const field = useTeamSession((session) => findCurrentField(session)?.location);
   const sendNotice = useTeam((team) => team.sendNotice);
   const { sharePosition } = useRetrieveActions();
 
