@@ -1,8 +1,12 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { createRequiredContext } from '@/core/context/create-required-context';
+import { usePlatform } from '@/core/context/platform-context';
+import type { LatLon } from '@/core/geo/coordinates';
 import { useToast } from '@/core/toast/toast-context';
-import type { Formatter } from '@/core/units/formatter';
+import { computeDeclinationDeg } from '@/core/units/declination';
+import { createFormatter, type Formatter } from '@/core/units/formatter';
 
 import type { Settings } from '../domain/settings';
 import type { FormatterStore } from './stores/formatter-store';
@@ -26,4 +30,18 @@ export function useSetting<Key extends keyof Settings>(
 /** Returns the formatter for the user's units and north reference. */
 export function useFormatter(): Formatter {
   return useStore(useSettingsFeature().formatterStore, ({ format }) => format);
+}
+
+/** Like `useFormatter`, with the magnetic declination at `position`, which may be far from the phone. */
+export function useFormatterAt(position: LatLon | undefined): Formatter {
+  const { clock } = usePlatform();
+  const [units] = useSetting('units');
+  const [northReference] = useSetting('northReference');
+  return useMemo(() => {
+    const isMagnetic = northReference === 'magnetic' && position !== undefined;
+    return createFormatter(
+      units,
+      isMagnetic ? computeDeclinationDeg(position, clock.nowMs()) : null
+    );
+  }, [units, northReference, position, clock]);
 }

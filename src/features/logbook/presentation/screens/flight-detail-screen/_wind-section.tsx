@@ -12,7 +12,7 @@ import { useTheme } from '@/core/theme/theme';
 import { sizes } from '@/core/theme/tokens';
 import type { Formatter } from '@/core/units/formatter';
 import type { TrackPoint } from '@/features/flight/domain/track-point';
-import { useFormatter } from '@/features/settings/presentation/settings-context';
+import { useFormatterAt } from '@/features/settings/presentation/settings-context';
 
 import { computeFlownWind } from '../../../domain/flown-wind';
 import { createTrackScale, getScaleColor } from '../../track-scale';
@@ -36,7 +36,7 @@ function listBands(points: readonly TrackPoint[], format: Formatter) {
 }
 
 export function WindSection({ points }: { readonly points: readonly TrackPoint[] }) {
-  const format = useFormatter();
+  const format = useFormatterAt(points[0]);
   const { colors } = useTheme();
   const bands = useMemo(() => listBands(points, format), [points, format]);
   if (bands.length === 0) return null;

@@ -8,7 +8,7 @@ import { SwitchRow } from '@/core/components/selection-rows';
 import { t } from '@/core/i18n/translate';
 import { useTheme } from '@/core/theme/theme';
 import { hues, radii, sizes } from '@/core/theme/tokens';
-import { useFormatter } from '@/features/settings/presentation/settings-context';
+import { useFormatter, useFormatterAt } from '@/features/settings/presentation/settings-context';
 import { useWeatherSelection } from '@/features/weather/presentation/weather-context';
 
 import type { ModelPath, PlannedTrajectory } from '../../../domain/plan/planned-trajectory';
@@ -26,7 +26,7 @@ interface ModelsSectionProps extends DraftEditorProps {
 
 function ModelRow({ path, isChosen }: { readonly path: ModelPath; readonly isChosen: boolean }) {
   const { colors } = useTheme();
-  const format = useFormatter();
+  const format = useFormatterAt(path.points[0]);
   const selectModel = useWeatherSelection((selection) => selection.selectModel);
   const { distanceM, bearingDeg } = summarizePath(path);
   return (

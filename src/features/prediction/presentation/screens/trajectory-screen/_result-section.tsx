@@ -12,7 +12,7 @@ import { describeError } from '@/core/i18n/describe-error';
 import { t } from '@/core/i18n/translate';
 import { useToast } from '@/core/toast/toast-context';
 import { formatTime } from '@/core/units/time-format';
-import { useFormatter } from '@/features/settings/presentation/settings-context';
+import { useFormatterAt } from '@/features/settings/presentation/settings-context';
 import type { ForecastSet } from '@/features/weather/domain/forecast/forecast';
 import type { PlaceDataView } from '@/features/weather/presentation/use-place-weather';
 
@@ -27,7 +27,7 @@ interface ResultSectionProps {
 }
 
 function Summary({ trajectory }: { readonly trajectory: PlannedTrajectory }) {
-  const format = useFormatter();
+  const format = useFormatterAt(trajectory.plan.launchPosition);
   const { showFailure } = useToast();
   const { keep } = usePredictionFeature().trajectoryStore.getInitialState();
   const kept = usePlannedTrajectory();

@@ -8,7 +8,7 @@ import type { LatLon } from '@/core/geo/coordinates';
 import { t } from '@/core/i18n/translate';
 import { createThemedStyles } from '@/core/theme/theme';
 import { radii, spacing } from '@/core/theme/tokens';
-import { useFormatter } from '@/features/settings/presentation/settings-context';
+import { useFormatter, useFormatterAt } from '@/features/settings/presentation/settings-context';
 
 import type { AirportReport, AirportWeather } from '../../../domain/airport/airport-weather';
 import { describeMissingTaf, describeReport, describeTaf } from '../../describe-airport';
@@ -92,7 +92,7 @@ function StationHeading({
 }
 
 function ReportFigures({ report }: { readonly report: AirportReport }) {
-  const format = useFormatter();
+  const format = useFormatterAt(report.position);
   const { windFromDeg, windSpeedMps } = report;
   const isVariable = windFromDeg === null && windSpeedMps !== null && windSpeedMps > 0;
   const figures = [

@@ -1,12 +1,9 @@
 import { useMemo } from 'react';
 
 import type { LatLon } from '@/core/geo/coordinates';
-import { computeDeclinationDeg } from '@/core/units/declination';
-import { createFormatter } from '@/core/units/formatter';
-import { useSetting } from '@/features/settings/presentation/settings-context';
+import { useFormatterAt, useSetting } from '@/features/settings/presentation/settings-context';
 
 import { borrowVisibility } from '../../../domain/forecast/borrow-visibility';
-import { floorToHour } from '../../../domain/forecast/flying-slots';
 import { type ForecastSet, selectForecast } from '../../../domain/forecast/forecast';
 import { useWeatherSelection } from '../../weather-context';
 import type { WeatherView } from '../../weather-view';
@@ -19,15 +16,7 @@ export function useWeatherView(
   const model = useWeatherSelection((selection) => selection.model);
   const hourMs = useWeatherSelection((selection) => selection.hourMs);
   const [limits] = useSetting('weatherLimits');
-  const [units] = useSetting('units');
-  const [northReference] = useSetting('northReference');
-  const currentHourMs = floorToHour(nowMs);
-
-  const format = useMemo(() => {
-    const isMagnetic = northReference === 'magnetic' && position !== null;
-    const declinationDeg = isMagnetic ? computeDeclinationDeg(position, currentHourMs) : null;
-    return createFormatter(units, declinationDeg);
-  }, [units, northReference, position, currentHourMs]);
+  const format = useFormatterAt(position ?? undefined);
 
   const models = useMemo(() => {
     const selected = forecastSet && selectForecast(forecastSet, model);
