@@ -20,7 +20,9 @@ export const account = {
   },
   expired: {
     title: 'Sign in again to sync',
-    message: 'Everything is kept on this phone, and recording still works.',
+    message:
+      'Everything is kept on this phone, and recording still works. Traffic, new weather and your team need the sign-in.',
+    emailLocked: 'You can switch accounts after the landing.',
     action: 'Sign in',
   },
   profile: {

@@ -14,6 +14,7 @@ import { useAsyncAction } from '@/core/errors/use-async-action';
 import { t } from '@/core/i18n/translate';
 import { hues } from '@/core/theme/tokens';
 import { MINUTE_MS } from '@/core/units/time-format';
+import { SessionExpiredNotice } from '@/features/account/presentation/components/session-expired-notice';
 import { useBalloonsFeature } from '@/features/balloons/presentation/balloons-context';
 import {
   ArmingBalloon,
@@ -61,6 +62,7 @@ export function ArmingSheet({ onClose }: { readonly onClose: () => void }) {
         onPress={arm}
       />
       <ErrorNotice error={error} />
+      <SessionExpiredNotice />
       <ArmingBalloon />
       <RowGroup>
         <GpsRow />

@@ -16,11 +16,12 @@ const formSchema = z.object({ email: emailSchema });
 
 interface EmailStepProps {
   readonly initialEmail: string;
+  readonly isEmailLocked: boolean;
   readonly onCodeSent: (email: string) => void;
   readonly onCancel?: () => void;
 }
 
-export function EmailStep({ initialEmail, onCodeSent, onCancel }: EmailStepProps) {
+export function EmailStep({ initialEmail, isEmailLocked, onCodeSent, onCancel }: EmailStepProps) {
   const requestCode = useSession((session) => session.requestCode);
   const { isBusy, error, run } = useAsyncAction();
   const { control, handleSubmit } = useForm({
@@ -48,6 +49,8 @@ export function EmailStep({ initialEmail, onCodeSent, onCancel }: EmailStepProps
         control={control}
         name="email"
         label={t('account.signIn.email')}
+        readOnly={isEmailLocked}
+        hint={isEmailLocked ? t('account.expired.emailLocked') : undefined}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { navigateBack } from '@/core/components/back-button';
+import { useRecording } from '@/features/recording/presentation/recording-context';
 
 import { useUser } from '../../account-context';
 import { CodeStep } from './_code-step';
@@ -8,11 +9,16 @@ import { EmailStep } from './_email-step';
 
 interface SignInScreenProps {
   readonly initialEmail?: string;
+  readonly isEmailLocked?: boolean;
   /** Called on cancelling and after signing in; without it there is no way back. */
   readonly onClose?: () => void;
 }
 
-export function SignInScreen({ initialEmail = '', onClose }: SignInScreenProps) {
+export function SignInScreen({
+  initialEmail = '',
+  isEmailLocked = false,
+  onClose,
+}: SignInScreenProps) {
   const [step, setStep] = useState({ email: initialEmail, isCodeSent: false });
   return step.isCodeSent ? (
     <CodeStep
@@ -23,6 +29,7 @@ export function SignInScreen({ initialEmail = '', onClose }: SignInScreenProps) 
   ) : (
     <EmailStep
       initialEmail={step.email}
+      isEmailLocked={isEmailLocked}
       onCancel={onClose}
       onCodeSent={(email) => setStep({ email, isCodeSent: true })}
     />
@@ -31,5 +38,8 @@ export function SignInScreen({ initialEmail = '', onClose }: SignInScreenProps) 
 
 /** Renews an expired session without leaving the open account. */
 export function SignInAgainScreen() {
-  return <SignInScreen initialEmail={useUser().email} onClose={navigateBack} />;
+  const { email } = useUser();
+  // Signing in to another account would end the flight.
+  const isAirborne = useRecording(({ state }) => state.phase === 'airborne');
+  return <SignInScreen initialEmail={email} isEmailLocked={isAirborne} onClose={navigateBack} />;
 }
