@@ -32,5 +32,10 @@ export function createFakeNotifications(outputs: DeviceOutputs): FakeNotificatio
       return okAsync();
     },
     cancel: (id) => okAsync(removeScheduled(id)),
+    cancelAll: () => {
+      outputs.scheduledNotifications = [];
+      outputs.postedNotifications = [];
+      return okAsync();
+    },
   };
 }

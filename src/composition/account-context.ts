@@ -15,6 +15,8 @@ export interface AccountResources {
   readonly database: SqliteDatabase;
   /** The account's own directory, a path of `platform.files`. */
   readonly directory: string;
+  /** For files that are handed to the share sheet. It is deleted at sign-out. */
+  readonly exportDirectory: string;
   /** Sends only this account's token, and cancels its requests at sign-out. */
   readonly api: ApiClient;
   /** This account's token, for the WebSocket handshake; null when expired or signed out. */

@@ -29,7 +29,13 @@ export function openAccount(
 ): Result<OpenAccount, AppError> {
   return openDatabase(platform.database, getAccountDatabaseName(userId)).map((database) => {
     const requests = new AbortController();
-    const cleanups = [() => requests.abort()];
+    const directory = getAccountDirectory(userId);
+    const exportDirectory = `${directory}/exports`;
+    const cleanups = [
+      () => requests.abort(),
+      () => void platform.notifications.cancelAll(),
+      () => void platform.files.delete(exportDirectory),
+    ];
     const tokens = createSessionTokenSource(sessions, userId);
     const { signal } = requests;
     return {
@@ -38,7 +44,8 @@ export function openAccount(
         userId,
         sessionStore,
         database,
-        directory: getAccountDirectory(userId),
+        directory,
+        exportDirectory,
         api: createApiClient({ baseUrl: platform.apiBaseUrl, tokens, signal, adapter }),
         getToken: tokens.getToken,
         createStoredValue: createStoredValueFactory(database),

@@ -39,7 +39,7 @@ export function createBalloonsFeature(
   context: AccountContext,
   { settings, flight }: EarlierFeatures
 ) {
-  const { platform, directory, createRecordRepository, createStoredValue } = context;
+  const { platform, exportDirectory, createRecordRepository, createStoredValue } = context;
   const { clock } = platform;
   const flights = flight.repository;
   const records = createSyncedBalloonRecords(createRecordRepository);
@@ -79,7 +79,7 @@ export function createBalloonsFeature(
     recorder.subscribe((update) => followSnapshot(update, update.events));
   }
 
-  return { records, directory, profileStore, gasStore, inputProvider, followRecorder };
+  return { records, exportDirectory, profileStore, gasStore, inputProvider, followRecorder };
 }
 
 export type BalloonsFeature = ReturnType<typeof createBalloonsFeature>;

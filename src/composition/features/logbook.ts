@@ -18,7 +18,7 @@ interface EarlierFeatures {
 }
 
 export function createLogbookFeature(
-  { platform, database, directory, addCleanup }: AccountContext,
+  { platform, database, exportDirectory, addCleanup }: AccountContext,
   { flight, balloons }: EarlierFeatures
 ) {
   const { createId } = platform;
@@ -39,7 +39,7 @@ export function createLogbookFeature(
     editor: createFlightEditor({ flights, loadSheets: balloons.records.loadSheets, createId }),
     exporter: createSharedFileExporter({
       platform,
-      outputDirectory: `${directory}/flight-exports`,
+      outputDirectory: `${exportDirectory}/flights`,
       flights,
       index,
       getBalloonName,

@@ -16,7 +16,7 @@ import type { QnhFeature } from './qnh';
 
 /** Keeps the local forecast and the automatic QNH current, with or without a screen mounted. */
 export function createWeatherFeature(
-  { platform, api, directory, createStoredValue, addCleanup }: AccountContext,
+  { platform, api, exportDirectory, createStoredValue, addCleanup }: AccountContext,
   { qnh }: { readonly qnh: QnhFeature }
 ) {
   const selectionStore = createWeatherSelectionStore(
@@ -31,12 +31,10 @@ export function createWeatherFeature(
   const localStore = createLocalWeatherStore(repository, selectionStore, platform.clock);
 
   function updateQnhSources({ airportWeather, forecast }: LocalWeatherState): void {
-    qnh.store
-      .getState()
-      .setAutomaticSources({
-        ...listAutomaticQnhSources(airportWeather, forecast),
-        reportsPosition: airportWeather?.position ?? null,
-      });
+    qnh.store.getState().setAutomaticSources({
+      ...listAutomaticQnhSources(airportWeather, forecast),
+      reportsPosition: airportWeather?.position ?? null,
+    });
   }
   updateQnhSources(localStore.getState());
   localStore.subscribe(updateQnhSources);
@@ -47,7 +45,7 @@ export function createWeatherFeature(
   addCleanup(platform.appState.subscribe((isForeground) => isForeground && retry()));
 
   const inputProvider: InputProvider = () => ({ forecastWind: localStore.getState().windProfile });
-  const briefingPrinter = createSharedBriefingPrinter(platform, `${directory}/briefing`);
+  const briefingPrinter = createSharedBriefingPrinter(platform, `${exportDirectory}/briefing`);
   return { repository, selectionStore, localStore, briefingPrinter, inputProvider };
 }
 

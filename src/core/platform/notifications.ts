@@ -22,4 +22,6 @@ export interface NotificationService {
   schedule(notification: LocalNotification, timeMs: number): ResultAsync<void, AppError>;
   /** Removes the notification `id`, whether it is scheduled or already posted. */
   cancel(id: string): ResultAsync<void, AppError>;
+  /** Removes every scheduled and posted notification. */
+  cancelAll(): ResultAsync<void, AppError>;
 }

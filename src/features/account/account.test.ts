@@ -92,6 +92,30 @@ test('sign-out ends the session on the server', async () => {
   expect(api.requests.at(-1)).toMatchObject({ route: 'POST /auth/sign-out', token });
 });
 
+test('sign-out removes scheduled and posted notifications', async () => {
+  const { notifications, outputs, clock } = app.platform;
+  const notification = { title: 'Title', body: 'Body', channel: 'alarm' } as const;
+  await notifications.post({ ...notification, id: 'posted' });
+  await notifications.schedule({ ...notification, id: 'scheduled' }, clock.nowMs() + 60_000);
+
+  getSession().signOut();
+
+  expect(outputs).toMatchObject({ scheduledNotifications: [], postedNotifications: [] });
+});
+
+test('sign-out deletes exported files', async () => {
+  const { userId, logbook, weather } = app.account;
+  const getSizeBytes = () => app.platform.files.getSizeBytes(getAccountDirectory(userId));
+  (await logbook.exporter.shareLogbook(null))._unsafeUnwrap();
+  (await weather.briefingPrinter.sharePdf('<p>Wind</p>', 'briefing.pdf'))._unsafeUnwrap();
+  expect((await getSizeBytes())._unsafeUnwrap()).toBeGreaterThan(0);
+
+  getSession().signOut();
+  await flushPromises();
+
+  expect((await getSizeBytes())._unsafeUnwrap()).toBe(0);
+});
+
 test("another account neither sees nor uploads the first account's flights", async () => {
   saveUnsyncedAndSignOut();
 

@@ -80,5 +80,10 @@ export function createExpoNotifications(channelNames: ChannelNames): Notificatio
         await Notifications.cancelScheduledNotificationAsync(id);
         await Notifications.dismissNotificationAsync(id);
       }),
+    cancelAll: () =>
+      callInOrder('cancelling all notifications', async () => {
+        await Notifications.cancelAllScheduledNotificationsAsync();
+        await Notifications.dismissAllNotificationsAsync();
+      }),
   };
 }

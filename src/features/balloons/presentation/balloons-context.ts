@@ -11,8 +11,8 @@ import type { ProfileStore } from './stores/profile-store';
 
 export const [BalloonsContext, useBalloonsFeature] = createRequiredContext<{
   readonly records: BalloonRecords;
-  /** The account's own directory, a path of the file service. */
-  readonly directory: string;
+  /** A path of the file service, for the load sheet's PDF. */
+  readonly exportDirectory: string;
   readonly profileStore: ProfileStore;
   readonly gasStore: GasStore;
 }>('BalloonsContext');

@@ -16,7 +16,7 @@ import { renderLoadSheet } from '../../render-load-sheet';
 export function ShareSheetButton({ sheet }: { readonly sheet: LoadSheet | null }) {
   const platform = usePlatform();
   const format = useFormatter();
-  const { directory } = useBalloonsFeature();
+  const { exportDirectory } = useBalloonsFeature();
   const { showFailure } = useToast();
   const { isBusy, run } = useAsyncAction();
 
@@ -24,7 +24,7 @@ export function ShareSheetButton({ sheet }: { readonly sheet: LoadSheet | null }
     if (!sheet) return;
     const document = {
       html: renderLoadSheet(sheet, format),
-      path: `${directory}/${t('balloons.load.fileName')}`,
+      path: `${exportDirectory}/${t('balloons.load.fileName')}`,
       title: t('balloons.load.sheet'),
     };
     run(() => sharePdf(platform, document).orTee(showFailure));
