@@ -16,7 +16,7 @@ export async function openRegions({ page }: Device): Promise<void> {
 /** Shrinks the frame to about 15 km, because the simulated map is slow to draw. */
 export async function frameSmallArea(page: Page): Promise<void> {
   const extent = page.getByTestId('region-extent');
-  await expect(extent).toHaveText(/^2\d × \d+ NM$/);
+  await expect(extent).toHaveText(/^(2\d × \d+ NM|[345]\d × \d+ km)$/);
   for (let count = 0; count < ZOOM_IN_COUNT; count += 1) {
     const previousExtent = await extent.innerText();
     await page.getByRole('button', { name: 'Zoom in' }).last().click();
