@@ -1,7 +1,8 @@
 import { offsetPosition, type Velocity } from '@/core/geo/local-projection';
+import { clamp } from '@/core/math/clamp';
 
 import { computeTerrainElevationM } from './simulated-terrain';
-import { clamp, computeWindVelocity } from './simulated-world';
+import { computeWindVelocity } from './simulated-world';
 import type { SimulatedPosition } from './simulator-controls';
 
 /** The height above the takeoff point that the pilot aims for, until each time. */

@@ -4,8 +4,9 @@
 import { toRadians } from '@/core/geo/angles';
 import type { LatLon } from '@/core/geo/coordinates';
 import { projectToTileSpace } from '@/core/geo/web-mercator';
+import { clamp } from '@/core/math/clamp';
 
-import { clamp, LAUNCH_SITE } from './simulated-world';
+import { LAUNCH_SITE } from './simulated-world';
 
 const FLAT_RADIUS_M = 1600;
 const FULL_RELIEF_RADIUS_M = 5000;

@@ -1,4 +1,5 @@
 import { createVelocity, type Velocity } from '@/core/geo/local-projection';
+import { clamp } from '@/core/math/clamp';
 
 import type { SimulatedPosition } from './simulator-controls';
 
@@ -9,10 +10,6 @@ export const SIMULATED_QNH_HPA = 1013.25;
 
 const SURFACE_WIND = { fromDeg: 240, speedMps: 2.5 };
 const UPPER_WIND = { fromDeg: 300, speedMps: 9, heightM: 1500 };
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 /** The wind veers and strengthens linearly with the height above the launch site. */
 export function computeWindVelocity(altitudeMslM: number): Velocity {

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { clamp } from '@/core/math/clamp';
 import { createThemedStyles } from '@/core/theme/theme';
 import { radii, sizes } from '@/core/theme/tokens';
 
@@ -12,7 +13,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ fraction, label, color }: ProgressBarProps) {
   const styles = useStyles();
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       role="progressbar"

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { t } from '@/core/i18n/translate';
+import { clamp } from '@/core/math/clamp';
 import type { Formatter } from '@/core/units/formatter';
 import { getDecimalCount, type Quantity } from '@/core/units/units';
 
@@ -45,7 +46,7 @@ export function createQuantitySchema(format: Formatter, quantity: Quantity, rang
       t('common.number.outOfRange', { min, max: `${max} ${unit}` })
     )
     .transform((value) => format.convertFromInput(quantity, value))
-    .transform((value) => Math.min(range.max, Math.max(range.min, value)));
+    .transform((value) => clamp(value, range.min, range.max));
 }
 
 /** Accepts an empty field as null. */

@@ -1,3 +1,5 @@
+import { clamp } from '@/core/math/clamp';
+
 import { normalizeBearingDeg, normalizeLongitude, toDegrees, toRadians } from './angles';
 import type { LatLon } from './coordinates';
 import { EARTH_RADIUS_M } from './great-circle';
@@ -59,7 +61,7 @@ export function findNearestOnSegment(
   const squaredLength = segmentEastM ** 2 + segmentNorthM ** 2;
   const dotProduct =
     (point.eastM - start.eastM) * segmentEastM + (point.northM - start.northM) * segmentNorthM;
-  const fraction = squaredLength === 0 ? 0 : Math.min(1, Math.max(0, dotProduct / squaredLength));
+  const fraction = squaredLength === 0 ? 0 : clamp(dotProduct / squaredLength, 0, 1);
   const eastM = start.eastM + fraction * segmentEastM;
   const northM = start.northM + fraction * segmentNorthM;
   const distanceM = Math.hypot(eastM - point.eastM, northM - point.northM);

@@ -1,3 +1,5 @@
+import { clamp } from '@/core/math/clamp';
+
 import { toDegrees, toRadians } from './angles';
 import { splitAtAntimeridian } from './bounding-box';
 import type { BoundingBox, LatLon } from './coordinates';
@@ -19,7 +21,7 @@ interface TileRange {
 
 /** Returns fractional tile coordinates: the fraction is the position inside the tile. */
 export function projectToTileSpace({ lat, lon }: LatLon, z: number): { x: number; y: number } {
-  const clampedLat = Math.min(MAX_MERCATOR_LAT, Math.max(-MAX_MERCATOR_LAT, lat));
+  const clampedLat = clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT);
   return {
     x: ((lon + 180) / 360) * 2 ** z,
     y: ((1 - Math.asinh(Math.tan(toRadians(clampedLat))) / Math.PI) / 2) * 2 ** z,
@@ -36,7 +38,7 @@ export function unprojectFromTileSpace({ z, x, y }: TileCoordinate): LatLon {
 
 export function findTile(position: LatLon, z: number): TileCoordinate {
   const { x, y } = projectToTileSpace(position, z);
-  const toIndex = (value: number) => Math.min(2 ** z - 1, Math.max(0, Math.floor(value)));
+  const toIndex = (value: number) => clamp(Math.floor(value), 0, 2 ** z - 1);
   return { z, x: toIndex(x), y: toIndex(y) };
 }
 

@@ -1,6 +1,7 @@
 import type { ResultAsync } from 'neverthrow';
 
 import type { AppError } from '@/core/errors/app-error';
+import { clamp } from '@/core/math/clamp';
 
 import type { PermissionStatus } from './common';
 
@@ -34,5 +35,5 @@ export interface VoicePlaybackService {
 
 /** Converts samples from the range −1 to 1. */
 export function convertToInt16(samples: Float32Array): Int16Array {
-  return Int16Array.from(samples, (sample) => Math.max(-1, Math.min(1, sample)) * 0x7fff);
+  return Int16Array.from(samples, (sample) => clamp(sample, -1, 1) * 0x7fff);
 }

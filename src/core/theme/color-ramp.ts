@@ -1,5 +1,7 @@
 import { formatHex, formatRgb, interpolate, rgb, samples } from 'culori';
 
+import { clamp } from '@/core/math/clamp';
+
 /** Lightness rises steadily, and red and amber are left to warnings. */
 const RAMP_STOPS = ['#3D1D8F', '#2553C9', '#0A8FBD', '#1DBF9A', '#86DF6B', '#E2F675'];
 const RAMP_STEP_COUNT = 32;
@@ -13,7 +15,7 @@ export const rampColors: readonly string[] = samples(RAMP_STEP_COUNT).map((fract
 
 /** Returns the ramp colour of `value`; values outside `min` to `max` take the end colours. */
 export function getRampColor(value: number, min: number, max: number): string {
-  const fraction = max > min ? Math.min(1, Math.max(0, (value - min) / (max - min))) : 0;
+  const fraction = max > min ? clamp((value - min) / (max - min), 0, 1) : 0;
   return rampColors[Math.round(fraction * (RAMP_STEP_COUNT - 1))]!;
 }
 

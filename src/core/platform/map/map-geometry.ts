@@ -2,6 +2,7 @@ import { normalizeLongitude } from '@/core/geo/angles';
 import { computeBoundingBox, computeLongitudeSpanDeg } from '@/core/geo/bounding-box';
 import type { LatLon } from '@/core/geo/coordinates';
 import { projectToTileSpace, unprojectFromTileSpace } from '@/core/geo/web-mercator';
+import { clamp } from '@/core/math/clamp';
 
 import type { MapCamera, MapInsets, MapViewport } from './map-view';
 
@@ -40,7 +41,7 @@ export function computeFittingCamera(points: readonly LatLon[], frame: MapFrame)
 
   return {
     center: { lat, lon: normalizeLongitude(box.west + spanX * 180) },
-    zoom: Math.max(MIN_ZOOM, Math.min(MAX_FIT_ZOOM, Math.log2(worldSize / TILE_SIZE))),
+    zoom: clamp(Math.log2(worldSize / TILE_SIZE), MIN_ZOOM, MAX_FIT_ZOOM),
   };
 }
 

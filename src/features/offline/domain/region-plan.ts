@@ -3,6 +3,7 @@ import { computeBoxCenter, computeLongitudeSpanDeg } from '@/core/geo/bounding-b
 import type { BoundingBox } from '@/core/geo/coordinates';
 import { METRES_PER_DEGREE } from '@/core/geo/local-projection';
 import { countTiles, listTiles, type TileCoordinate } from '@/core/geo/web-mercator';
+import { clamp } from '@/core/math/clamp';
 import type { HazardRepository } from '@/features/hazards/domain/hazard-repository';
 import { TERRAIN_TILE_SIZE_BYTES, TERRAIN_ZOOM } from '@/features/terrain/domain/terrain-tile';
 
@@ -44,7 +45,7 @@ export function selectStoredLayers(
     id,
     attribution,
     minZoom,
-    maxZoom: Math.max(minZoom, Math.min(maxZoom, MAX_ZOOM_BY_DETAIL[detail])),
+    maxZoom: clamp(MAX_ZOOM_BY_DETAIL[detail], minZoom, maxZoom),
     isOverlay,
   }));
 }

@@ -2,6 +2,7 @@ import { Result } from 'neverthrow';
 
 import type { LatLon } from '@/core/geo/coordinates';
 import { findTile } from '@/core/geo/web-mercator';
+import { clamp } from '@/core/math/clamp';
 
 import { MAX_ZOOM_BY_DETAIL, type TileSizes } from './region-plan';
 import type { RegionTileStorage } from './region-tile-storage';
@@ -15,7 +16,7 @@ async function sampleLayer(
   positions: readonly LatLon[],
   signal: AbortSignal
 ): Promise<TileSizes> {
-  const z = Math.max(minZoom, Math.min(maxZoom, MAX_ZOOM_BY_DETAIL.standard));
+  const z = clamp(MAX_ZOOM_BY_DETAIL.standard, minZoom, maxZoom);
   const downloads = positions.map((position) =>
     tiles.download(SAMPLE_REGION_ID, { ...findTile(position, z), layerId: id }, urlTemplate, signal)
   );

@@ -1,9 +1,9 @@
+import { MINUTE_MS } from '@/core/units/time-format';
 import type { WindProfile } from '@/features/weather/domain/wind/wind';
 
 import { estimateWind } from './estimate-wind';
 import { EMPTY_MEASURED_WIND, type MeasuredWind } from './measured-wind';
 
-const MINUTE_MS = 60_000;
 const FORECAST: WindProfile = [
   { source: 'model', model: 'test', validAtMs: 0, altitudeMslM: 1000, fromDeg: 270, speedMps: 8 },
 ];

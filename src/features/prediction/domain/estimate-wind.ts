@@ -1,5 +1,6 @@
 import { findPartitionIndex } from '@/core/collections/find-partition-index';
 import type { Velocity } from '@/core/geo/local-projection';
+import { clamp } from '@/core/math/clamp';
 import {
   interpolateProfile,
   interpolateVelocity,
@@ -36,7 +37,7 @@ export interface WindEstimate extends Velocity {
 }
 
 function computeTrust(value: number, limits: { full: number; none: number }): number {
-  return Math.min(1, Math.max(0, (limits.none - value) / (limits.none - limits.full)));
+  return clamp((limits.none - value) / (limits.none - limits.full), 0, 1);
 }
 
 function averageBins(

@@ -1,4 +1,5 @@
 import { computeBackoffMs } from '@/core/errors/backoff';
+import { clamp } from '@/core/math/clamp';
 import type { Clock } from '@/core/platform/clock';
 
 import { TERRAIN_ZOOM, type TerrainTile, type TerrainTileRepository } from './terrain-tile';
@@ -41,7 +42,7 @@ export function createTerrainTileCache(
 
   function requestEntry(unwrappedX: number, unclampedY: number): Entry {
     const x = (unwrappedX + TILES_PER_AXIS) % TILES_PER_AXIS;
-    const y = Math.min(TILES_PER_AXIS - 1, Math.max(0, unclampedY));
+    const y = clamp(unclampedY, 0, TILES_PER_AXIS - 1);
     const key = y * TILES_PER_AXIS + x;
     const entry = entries.get(key) ?? { tile: null, loading: null, failureCount: 0, retryAtMs: 0 };
     // A Map iterates in insertion order, so reinserting keeps the least recently used key first.

@@ -10,6 +10,7 @@ import {
   listTiles,
   projectToTileSpace,
 } from '@/core/geo/web-mercator';
+import { clamp } from '@/core/math/clamp';
 
 import { TERRAIN_TILE_SIZE_PX, TERRAIN_ZOOM, type TerrainTileRepository } from './terrain-tile';
 import type { TerrainTileCache } from './terrain-tile-cache';
@@ -58,7 +59,7 @@ async function downloadTiles(
 
 export function createTerrain(cache: TerrainTileCache, repository: TerrainTileRepository): Terrain {
   const size = TERRAIN_TILE_SIZE_PX;
-  const clampToTile = (index: number) => Math.min(size - 1, Math.max(0, index));
+  const clampToTile = (index: number) => clamp(index, 0, size - 1);
 
   function getElevationM(lat: number, lon: number): number | null {
     const { x, y } = projectToTileSpace({ lat, lon }, TERRAIN_ZOOM);

@@ -4,6 +4,7 @@ import {
   projectToLocal,
   type Velocity,
 } from '@/core/geo/local-projection';
+import { clamp } from '@/core/math/clamp';
 import type { TimeInterval } from '@/features/hazards/domain/geometry/outline';
 import {
   clipToRange,
@@ -47,7 +48,7 @@ function findApproach(
   if (!interval) return null;
   const squaredSpeed = eastMps * eastMps + northMps * northMps;
   const closestS = squaredSpeed === 0 ? 0 : -(eastM * eastMps + northM * northMps) / squaredSpeed;
-  const timeS = Math.min(interval.endS, Math.max(interval.startS, closestS));
+  const timeS = clamp(closestS, interval.startS, interval.endS);
   const distanceM = Math.hypot(eastM + eastMps * timeS, northM + northMps * timeS);
   return distanceM <= radiusM ? { timeS, distanceM } : null;
 }

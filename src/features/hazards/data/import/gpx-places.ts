@@ -1,6 +1,7 @@
 import { Result } from 'neverthrow';
 
 import type { LatLon } from '@/core/geo/coordinates';
+import { clamp } from '@/core/math/clamp';
 import { findDescendants, getChildText, type XmlElement } from '@/core/xml/parse-xml';
 
 import { mergePlaces, type PlaceFile } from '../../domain/import/place-file';
@@ -35,7 +36,7 @@ function readLabel(element: XmlElement) {
 function readWaypoint(waypoint: XmlElement): PlaceResult<PlaceFile> {
   const label = readLabel(waypoint);
   const proximityM = parseDecimal(findDescendants(waypoint, 'Proximity')[0]?.text);
-  const radiusM = Math.min(AREA_RADIUS_RANGE_M.max, Math.max(AREA_RADIUS_RANGE_M.min, proximityM));
+  const radiusM = clamp(proximityM, AREA_RADIUS_RANGE_M.min, AREA_RADIUS_RANGE_M.max);
   return parsePosition(waypoint).map((position): PlaceFile =>
     proximityM > 0
       ? {

@@ -1,3 +1,4 @@
+import { clamp } from '@/core/math/clamp';
 import { convertFromUnit } from '@/core/units/units';
 
 import type { AltitudeUnit } from '../steering-heights';
@@ -49,7 +50,7 @@ export function createClimbSchedule(
   let heightM = 0;
   for (let index = 0; index < stepCount; index += 1) {
     const stageHeightM = stageHeightsM[Math.floor((index * stageHeightsM.length) / stepCount)] ?? 0;
-    const changeM = Math.max(-maxChangeM, Math.min(maxChangeM, stageHeightM - heightM));
+    const changeM = clamp(stageHeightM - heightM, -maxChangeM, maxChangeM);
     heightM = Math.min(heightM + changeM, maxChangeM * (stepCount - index - 1));
     schedule.push({
       elapsedS: (durationS * (index + 1)) / stepCount,

@@ -1,10 +1,9 @@
 import type { LatLon } from '@/core/geo/coordinates';
 import { computeDistanceM } from '@/core/geo/great-circle';
+import { HOUR_MS, MINUTE_MS } from '@/core/units/time-format';
 
 import { FALLBACK_QNH, type ManualQnh, type Qnh, type QnhForecast, type QnhReport } from './qnh';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 const MANUAL_LAPSE_ON_GROUND_MS = 3 * HOUR_MS;
 const MAX_MANUAL_DIFFERENCE_HPA = 2;
 const MAX_REPORT_DISTANCE_M = 100_000;

@@ -3,6 +3,7 @@ import { Line, Rect, Text } from 'react-native-svg';
 
 import { ChartFrame, type ChartScale } from '@/core/components/chart/chart-frame';
 import { t } from '@/core/i18n/translate';
+import { clamp } from '@/core/math/clamp';
 import { useTheme } from '@/core/theme/theme';
 import { fonts, spacing, typography } from '@/core/theme/tokens';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
@@ -57,7 +58,7 @@ export function StackChart(props: StackChartProps) {
   const format = useFormatter();
   const [bottomM, topM] = computeAltitudeRangeM(props);
   const toDisplayed = (altitudeM: number) =>
-    format.convertForDisplay('altitude', Math.min(topM, Math.max(bottomM, altitudeM)));
+    format.convertForDisplay('altitude', clamp(altitudeM, bottomM, topM));
   const columnFraction = (1 - OWN_LABEL_FRACTION) / stack.length;
 
   function renderColumn(

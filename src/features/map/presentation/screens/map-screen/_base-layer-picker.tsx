@@ -9,6 +9,7 @@ import { Touchable } from '@/core/components/touchable';
 import type { LatLon } from '@/core/geo/coordinates';
 import { findTile } from '@/core/geo/web-mercator';
 import { t } from '@/core/i18n/translate';
+import { clamp } from '@/core/math/clamp';
 import { createThemedStyles, useTheme } from '@/core/theme/theme';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { useHazards } from '@/features/hazards/presentation/hazards-context';
@@ -21,7 +22,7 @@ const PREVIEW_SIZE = 160;
 const SELECTION_WIDTH = 3;
 
 function getPreviewUrl({ urlTemplate, minZoom, maxZoom }: TileLayer, position: LatLon): string {
-  const tile = findTile(position, Math.min(maxZoom, Math.max(minZoom, PREVIEW_ZOOM)));
+  const tile = findTile(position, clamp(PREVIEW_ZOOM, minZoom, maxZoom));
   return urlTemplate.replace(/\{([xyz])\}/g, (_, axis: keyof typeof tile) => String(tile[axis]));
 }
 

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { LatLon } from '@/core/geo/coordinates';
 import { computeDistanceM } from '@/core/geo/great-circle';
+import { clamp } from '@/core/math/clamp';
 import type { MapCamera, MapHandle } from '@/core/platform/map/map-view';
 import { useRecordingFeature } from '@/features/recording/presentation/recording-context';
 
@@ -14,7 +15,7 @@ const WORLD_CAMERA: MapCamera = { center: { lat: 47, lon: 8 }, zoom: MIN_ZOOM };
 const MIN_FOLLOW_DISTANCE_M = 5;
 
 export function clampZoom(zoom: number): number {
-  return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, Math.round(zoom)));
+  return clamp(Math.round(zoom), MIN_ZOOM, MAX_ZOOM);
 }
 
 /** Follows the own position until the user drags the map. */

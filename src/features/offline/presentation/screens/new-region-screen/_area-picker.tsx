@@ -7,6 +7,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { Column } from '@/core/components/layout';
 import type { BoundingBox, LatLon } from '@/core/geo/coordinates';
 import { t } from '@/core/i18n/translate';
+import { clamp } from '@/core/math/clamp';
 import { computeViewport, MIN_ZOOM } from '@/core/platform/map/map-geometry';
 import type { MapLayer } from '@/core/platform/map/map-scene';
 import type { MapCamera, MapHandle } from '@/core/platform/map/map-view';
@@ -64,7 +65,7 @@ export function AreaPicker({ onChange }: { readonly onChange: (box: BoundingBox)
   }, [camera, frame, onChange]);
 
   function zoomBy(step: number): void {
-    const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, camera.zoom + step));
+    const zoom = clamp(camera.zoom + step, MIN_ZOOM, MAX_ZOOM);
     mapRef.current?.moveCamera({ zoom });
   }
 
