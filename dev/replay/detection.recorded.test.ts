@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { XMLParser } from 'fast-xml-parser';
-
 import { offsetPosition, projectToLocal } from '@/core/geo/local-projection';
+import { findDescendants, getChildText, parseXml } from '@/core/xml/parse-xml';
 import { detectFlights, type LoggedFix } from '@/features/recording/domain/computer/detect-flights';
 
 import { FlightScript } from '../flight-scripts/flight-script';
@@ -28,19 +27,23 @@ function readDataFile(relativePath: string): string {
   return readFileSync(path.join(process.env.RECORDED_DATA_DIRECTORY!, relativePath), 'utf8');
 }
 
-function decimate(fixes: LoggedFix[], periodMs: number): LoggedFix[] {
+function decimateFixes(fixes: LoggedFix[], periodMs: number): LoggedFix[] {
   const getPeriodIndex = (fix?: LoggedFix) => fix && Math.floor(fix.timeMs / periodMs);
   return fixes.filter((fix, index) => getPeriodIndex(fix) !== getPeriodIndex(fixes[index - 1]));
 }
 
+async function readDrive(): Promise<GpxPoint[]> {
+  const document = (await parseXml(readDataFile('ground/drive_01.gpx')))._unsafeUnwrap();
+  return findDescendants(document, 'trkpt').map((element) => ({
+    lat: Number(element.attributes.lat),
+    lon: Number(element.attributes.lon),
+    ele: Number(getChildText(element, 'ele')),
+    time: getChildText(element, 'time'),
+  }));
+}
+
 /** Feeds the recorded drive, moved to the script's position, altitude and time. */
-function feedDrive(script: FlightScript): FlightScript {
-  const parser = new XMLParser({
-    ignoreAttributes: false,
-    attributeNamePrefix: '',
-    parseAttributeValue: true,
-  });
-  const points: GpxPoint[] = parser.parse(readDataFile('ground/drive_01.gpx')).gpx.trk.trkseg.trkpt;
+function feedDrive(script: FlightScript, points: readonly GpxPoint[]): FlightScript {
   const first = points[0]!;
   const { position, altitudeMslM, timeMs } = script;
   for (const point of points) {
@@ -63,7 +66,7 @@ describe.each(Object.entries(labels))('%s', (name, label) => {
 
   it.each([
     { variant: 'as recorded', log: fixes },
-    { variant: 'at one fix in 10 s', log: decimate(fixes, 10_000) },
+    { variant: 'at one fix in 10 s', log: decimateFixes(fixes, 10_000) },
     { variant: 'without pressure', log: fixes.map((fix) => ({ ...fix, pressureAltitudeM: null })) },
     {
       variant: 'cut 30 s after touchdown',
@@ -85,17 +88,21 @@ describe.each([true, false])('the recorded drive, terrain known: %s', (hasTerrai
   const createArmed = () =>
     new FlightScript({ hasTerrain, hasBarometer: false, hasDoppler: false }).arm();
 
-  it('is not part of the flight that follows it', () => {
-    const script = feedDrive(createArmed()).wait(1200);
+  it('is not part of the flight that follows it', async () => {
+    const script = feedDrive(createArmed(), await readDrive()).wait(1200);
     const climbStartMs = script.timeMs;
     const [drive, flight] = script.climb().stop().flights;
     expect(drive?.isPossibleGroundMovement).toBe(true);
     expect(Math.abs(flight!.takeoffAtMs - climbStartMs)).toBeLessThanOrEqual(20_000);
   });
 
-  it('does not change a saved flight', () => {
+  it('does not change a saved flight', async () => {
     const script = createArmed().wait(90).climb().descend().wait(70);
     const { flights } = script;
-    expect(feedDrive(script).wait(120).stop().flights).toEqual(flights);
+    expect(
+      feedDrive(script, await readDrive())
+        .wait(120)
+        .stop().flights
+    ).toEqual(flights);
   });
 });
