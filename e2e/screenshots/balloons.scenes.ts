@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { createSampleDraft } from '../../dev/fakes/sample-balloon';
 import {
   addPassenger,
@@ -11,6 +9,7 @@ import {
 } from '../support/balloons';
 import { takeOff } from '../support/flying';
 import { expect, scene } from './scene';
+import { scrollToElement, scrollToHeading } from './scroll';
 
 const FLEET = [
   createSampleDraft([30, 30, 20, 20], { consumptionKgPerMin: 0.9 }),
@@ -21,17 +20,6 @@ const FLEET = [
     mtowKg: 1900,
   }),
 ];
-
-async function scrollTo(
-  page: Page,
-  text: string | RegExp,
-  block: 'start' | 'end' = 'start'
-): Promise<void> {
-  await page
-    .getByText(text)
-    .last()
-    .evaluate((element, options) => element.scrollIntoView(options), { block });
-}
 
 scene('balloons without a profile', async ({ openClient, capture }) => {
   const client = await openClient();
@@ -60,7 +48,7 @@ scene('balloons profiles', async ({ openClient, capture }) => {
   await capture('balloons-list');
 
   await page.getByRole('button', { name: /Morning Star/ }).click();
-  await scrollTo(page, /^Cylinders$/);
+  await scrollToHeading(page, /^Cylinders$/);
   await capture('balloon-form-cylinders');
 
   await page.getByRole('button', { name: /^Cylinder 1/ }).click();
@@ -77,17 +65,17 @@ scene('balloons load calculator', async ({ openClient, capture }) => {
   await fillFields(page, { Temperature: '12', 'Max altitude': '1200', Baggage: '12' });
   await addPassenger(page, 1, '78', 'First guest');
   await addPassenger(page, 2, '64', 'Second guest');
-  await scrollTo(page, /^Morning Star$/, 'end');
+  await scrollToElement(page.getByRole('button', { name: /^Balloon/ }));
   await capture('load-within');
 
-  await scrollTo(page, 'On board');
+  await scrollToHeading(page, 'On board');
   await capture('load-inputs');
 
-  await scrollTo(page, /^Margin \(/);
+  await scrollToHeading(page, /^Margin \(/);
   await capture('load-chart');
 
   await addPassenger(page, 3, '135');
-  await scrollTo(page, /^Morning Star$/, 'end');
+  await scrollToElement(page.getByRole('button', { name: /^Balloon/ }));
   await capture('load-over');
 
   await findButton(page, 'Save').click();

@@ -11,29 +11,19 @@ import {
 import { armRecording, land, takeOff } from '../support/flying';
 import { importFiles, openNewestFlight, pressInSheet } from '../support/logbook';
 import { expect, scene } from './scene';
+import { resetHiddenOverflowScroll, scrollToHeading } from './scroll';
 
 const clickButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
 
 /** Drags a flight's sheet by its date to the top of the screen. */
 async function raiseSheet(page: Page): Promise<void> {
+  await resetHiddenOverflowScroll(page);
   await page.getByRole('heading', { name: /^\w{3} \d+ \w{3} \d{4}$/ }).hover();
   await page.mouse.down();
   await page.mouse.move(150, 5, { steps: 8 });
   await page.mouse.up();
 }
-
-/** Scrolls only the nearest scrolling ancestor, as a finger does. */
-const scrollTo = (page: Page, heading: string) =>
-  page.getByRole('heading', { name: heading }).evaluate((element) => {
-    let scroller = element.parentElement;
-    while (scroller && getComputedStyle(scroller).overflowY !== 'auto')
-      scroller = scroller.parentElement;
-    scroller?.scrollBy(
-      0,
-      element.getBoundingClientRect().top - scroller.getBoundingClientRect().top
-    );
-  });
 
 scene('logbook: a new logbook', async ({ openClient, capture }) => {
   const client = await openClient({ path: '/flights' });
@@ -47,6 +37,7 @@ scene('logbook: a new logbook', async ({ openClient, capture }) => {
   await findField(page, 'Landings').fill('401');
   await capture('logbook-opening-balance');
   await clickButton(page, 'Save');
+  await client.reload('/flights');
 
   await clickButton(page, /^Add an entry/);
   await clickButton(page, 'Save');
@@ -55,6 +46,7 @@ scene('logbook: a new logbook', async ({ openClient, capture }) => {
   await findField(page, 'Hours flown').fill('1');
   await findField(page, 'Launch site').fill('Weilheim');
   await clickButton(page, 'Save');
+  await page.getByText('Entry saved').click();
   await openNewestFlight(page);
   await capture('logbook-entry-without-track');
 
@@ -98,9 +90,9 @@ scene('logbook: years of flights', async ({ openClient, capture }) => {
   await clickButton(page, 'Cancel');
   await raiseSheet(page);
   await capture('logbook-flight-raised');
-  await scrollTo(page, 'Route');
+  await scrollToHeading(page, 'Route');
   await capture('logbook-flight-route');
-  await scrollTo(page, 'Logbook entry');
+  await scrollToHeading(page, 'Logbook entry');
   await capture('logbook-flight-entry');
   await pressInSheet(page, /^Correct times/);
   await page.getByRole('radio', { name: 'Landing' }).click();
@@ -119,7 +111,7 @@ scene('logbook: years of flights', async ({ openClient, capture }) => {
 
   await client.reload('/flights/statistics');
   await capture('logbook-statistics');
-  await scrollTo(page, 'Personal bests');
+  await scrollToHeading(page, 'Personal bests');
   await capture('logbook-personal-bests');
   await client.reload('/flights/recency');
   await capture('logbook-recency');
@@ -184,6 +176,6 @@ scene('logbook: gas and passengers', async ({ openClient, capture }) => {
   await openNewestFlight(page);
   await capture('logbook-flight-recorded');
   await raiseSheet(page);
-  await scrollTo(page, 'On board');
+  await scrollToHeading(page, 'On board');
   await capture('logbook-flight-on-board');
 });

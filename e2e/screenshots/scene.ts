@@ -6,6 +6,7 @@ import type { Device } from '../support/client';
 import { expect, test } from '../support/fixtures';
 import { VIEWPORTS } from '../support/viewports';
 import { readCaptureRequest } from './capture-request';
+import { resetHiddenOverflowScroll } from './scroll';
 import { THEME_SETTERS } from './themes';
 
 /** Longer than the app's transitions and camera moves, which emit no completion event. */
@@ -37,6 +38,7 @@ async function captureVariants(name: string, device: Device): Promise<void> {
     await page.setViewportSize(VIEWPORTS[size]);
     for (const theme of themes) {
       await THEME_SETTERS[theme](device);
+      await resetHiddenOverflowScroll(page);
       await waitUntilSettled(page);
       await page.screenshot({ path: path.join(outputDirectory, `${name}.${theme}.${size}.png`) });
     }

@@ -1,11 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { armRecording, openTab } from '../support/flying';
 import { expect, scene } from './scene';
-
-async function scrollToHeading(page: Page, name: string): Promise<void> {
-  await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
-}
+import { scrollToHeading } from './scroll';
 
 scene('weather forecast', async ({ openClient, capture }) => {
   const { page } = await openClient({ path: '/weather' });
