@@ -15,6 +15,10 @@ describe.each(Object.entries(palettes))('%s', (_name, palette) => {
     expect(wcagContrast(palette[tone], palette[`${tone}Soft`])).toBeGreaterThanOrEqual(4.5);
   });
 
+  it('shows a placeholder on a surface at 4.5:1', () => {
+    expect(wcagContrast(palette.placeholder, palette.surface)).toBeGreaterThanOrEqual(4.5);
+  });
+
   it('shows the label of a primary button at 7:1', () => {
     expect(wcagContrast(palette.onAccent, palette.accent)).toBeGreaterThanOrEqual(7);
   });
