@@ -8,6 +8,7 @@ import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { AppText } from './app-text';
 import { Button, type ButtonProps } from './button';
 import { Column } from './layout';
+import { useIsLargeText } from './use-is-large-text';
 
 /** Drawn over every dialog. A dialog has its own native window, which covers all other views. */
 export const DialogOverlayContext = createContext<ReactNode>(null);
@@ -15,7 +16,7 @@ export const DialogOverlayContext = createContext<ReactNode>(null);
 interface DialogProps {
   readonly title: string;
   readonly message?: string;
-  /** Up to two stand side by side at equal width; more are stacked. */
+  /** Up to two stand side by side at equal width; more, or any with large text, are stacked. */
   readonly actions: readonly ButtonProps[];
   /** Called by the Android back button. */
   readonly onClose: () => void;
@@ -36,7 +37,7 @@ export function Dialog({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const overlay = use(DialogOverlayContext);
-  const isSideBySide = actions.length <= 2;
+  const isSideBySide = !useIsLargeText() && actions.length <= 2;
 
   return (
     <Modal

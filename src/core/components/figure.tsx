@@ -5,6 +5,10 @@ import { spacing } from '@/core/theme/tokens';
 
 import { AppText, type TextColor } from './app-text';
 import { Column, Row } from './layout';
+import { useIsLargeText } from './use-is-large-text';
+
+const MAX_FONT_SCALE = 1.2;
+const LARGE_TEXT_COLUMN_COUNT = 2;
 
 interface FigureProps {
   readonly label: string;
@@ -24,13 +28,14 @@ export function Figure({ label, value, unit, color, size = 'regular' }: FigurePr
       <AppText
         variant={size === 'large' ? 'instrument' : 'figure'}
         color={color}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {value}
         {unit && (
           <AppText
             variant="tag"
             color="secondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={{ letterSpacing: 0 }}
           >{` ${unit}`}</AppText>
         )}
@@ -45,10 +50,12 @@ interface FigureGridProps {
 }
 
 export function FigureGrid({ columnCount = 3, children }: FigureGridProps) {
+  const maxColumnCount = useIsLargeText() ? LARGE_TEXT_COLUMN_COUNT : columnCount;
+  const widthPercent = Math.floor(100 / Math.min(columnCount, maxColumnCount));
   return (
     <Row wrap align="flex-start" style={{ rowGap: spacing.md }}>
       {Children.map(Children.toArray(children), (figure) => (
-        <View style={{ width: `${Math.floor(100 / columnCount)}%`, paddingRight: spacing.xs }}>
+        <View style={{ width: `${widthPercent}%`, paddingRight: spacing.xs }}>
           {figure}
         </View>
       ))}

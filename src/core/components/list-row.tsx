@@ -10,11 +10,12 @@ import type { IconComponent } from './icon';
 import { IconDisc } from './icon-disc';
 import { Column } from './layout';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 export interface ListRowProps {
   readonly title: string;
   readonly subtitle?: string;
-  /** Short text at the end of the row. */
+  /** Short text at the end of the row, or under the title with large text. */
   readonly value?: string;
   readonly icon?: IconComponent;
   readonly iconColor?: string;
@@ -46,6 +47,7 @@ export function ListRow({
   disabled,
 }: ListRowProps) {
   const { colors } = useTheme();
+  const isValueStacked = useIsLargeText();
   const content = (
     <>
       {leading ?? (icon && <IconDisc icon={icon} color={iconColor} size="small" />)}
@@ -58,8 +60,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {value && isValueStacked ? <AppText color="secondary">{value}</AppText> : null}
       </Column>
-      {value ? (
+      {value && !isValueStacked ? (
         <AppText color="secondary" align="right" style={styles.value}>
           {value}
         </AppText>

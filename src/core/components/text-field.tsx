@@ -14,6 +14,7 @@ import { AppText } from './app-text';
 import { Column, Row } from './layout';
 
 const MULTILINE_MIN_HEIGHT = 112;
+const MAX_FONT_SCALE = 1.4;
 
 const keyboards = {
   text: {},
@@ -55,9 +56,10 @@ export function TextField({
       <Row style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
         <TextInput
           aria-label={label}
-          placeholderTextColor={colors.outline}
+          accessibilityHint={error ?? [unit, hint].filter(Boolean).join('. ')}
+          placeholderTextColor={colors.placeholder}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...keyboards[kind]}
           {...inputProps}
           onFocus={(event) => {
@@ -71,7 +73,7 @@ export function TextField({
           style={[styles.input, inputProps.multiline && styles.multiline]}
         />
         {unit && (
-          <AppText variant="detail" color="secondary" style={styles.unit}>
+          <AppText variant="detail" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.unit}>
             {unit}
           </AppText>
         )}
@@ -98,7 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: sizes.instrumentBorder,
     borderColor: colors.outline,
   },
-  focused: { borderColor: colors.accent },
+  focused: { borderColor: colors.accent, boxShadow: `0px 0px 0px 3px ${colors.accentSoft}` },
   invalid: { borderColor: colors.danger },
   input: {
     flex: 1,
