@@ -6,13 +6,13 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/core/components/button';
 import { Dialog } from '@/core/components/dialog';
 import { SegmentedControl } from '@/core/components/segmented-control';
+import { FieldRow } from '@/core/forms/field-row';
 import { FormField } from '@/core/forms/form-field';
 import { formatQuantityInput } from '@/core/forms/number-input';
 import { t } from '@/core/i18n/translate';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 
 import type { CylinderDraft } from '../../../domain/profiles';
-import { FieldRow } from '../../components/field-row';
 import {
   type CapacityUnit,
   convertCapacity,

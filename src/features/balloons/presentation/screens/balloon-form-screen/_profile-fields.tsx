@@ -1,13 +1,13 @@
 import { type Control, useWatch } from 'react-hook-form';
 
 import { Card, Section } from '@/core/components/section';
+import { FieldRow } from '@/core/forms/field-row';
 import { FormField } from '@/core/forms/form-field';
 import { t } from '@/core/i18n/translate';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 
 import { computeVolumeDefaults } from '../../../domain/balloon';
 import type { ProfileDraft } from '../../../domain/profiles';
-import { FieldRow } from '../../components/field-row';
 import { getRateSymbol } from '../../format-gas';
 import { MAX_NAME_LENGTH } from '../../forms/field-schemas';
 import {

@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Card, Section } from '@/core/components/section';
+import { FieldRow } from '@/core/forms/field-row';
 import { FormField } from '@/core/forms/form-field';
 import { t } from '@/core/i18n/translate';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 
 import type { Profile } from '../../../domain/profiles';
-import { FieldRow } from '../../components/field-row';
 import type { LoadForm } from './_use-load-form';
 import { useSiteConditions } from './_use-site-conditions';
 

@@ -7,13 +7,13 @@ import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
 import { Row } from '@/core/components/layout';
 import { Card, Section } from '@/core/components/section';
+import { FieldRow } from '@/core/forms/field-row';
 import { FormField } from '@/core/forms/form-field';
 import { t } from '@/core/i18n/translate';
 import { spacing } from '@/core/theme/tokens';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 
 import type { Profile } from '../../../domain/profiles';
-import { FieldRow } from '../../components/field-row';
 import { MAX_NAME_LENGTH } from '../../forms/field-schemas';
 import type { LoadForm } from './_use-load-form';
 

@@ -3,13 +3,13 @@ import { type Control, useController } from 'react-hook-form';
 import type { Option } from '@/core/components/option';
 import { PickerRow } from '@/core/components/picker-row';
 import { Card, RowGroup } from '@/core/components/section';
+import { FieldRow } from '@/core/forms/field-row';
 import { FormField } from '@/core/forms/form-field';
 import { t } from '@/core/i18n/translate';
 import { FLIGHT_TYPES, MAX_NOTES_LENGTH, PILOT_ROLES } from '@/features/flight/domain/flight';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 
 import { type EntryChanges, type EntryFields, MAX_SITE_LENGTH } from '../../forms/entry-form';
-import { FieldPair } from '../../forms/field-pair';
 import { useBalloonOptions } from '../../use-balloon-options';
 
 interface FieldsProps {
@@ -20,7 +20,7 @@ export function TimeFields({ control }: FieldsProps) {
   const format = useFormatter();
   return (
     <Card>
-      <FieldPair>
+      <FieldRow>
         <FormField
           control={control}
           name="date"
@@ -35,8 +35,8 @@ export function TimeFields({ control }: FieldsProps) {
           label={t('logbook.fields.takeoffTime')}
           hint={t('logbook.fields.timeHint')}
         />
-      </FieldPair>
-      <FieldPair>
+      </FieldRow>
+      <FieldRow>
         <FormField
           control={control}
           name="hours"
@@ -49,7 +49,7 @@ export function TimeFields({ control }: FieldsProps) {
           inputMode="numeric"
           label={t('logbook.fields.minutes')}
         />
-      </FieldPair>
+      </FieldRow>
       <FormField
         control={control}
         name="distance"

@@ -8,6 +8,7 @@ import { Button } from '@/core/components/button';
 import { Notice } from '@/core/components/notice';
 import { Screen } from '@/core/components/screen';
 import { Card } from '@/core/components/section';
+import { FieldRow } from '@/core/forms/field-row';
 import { FormField } from '@/core/forms/form-field';
 import { t } from '@/core/i18n/translate';
 import { useToast } from '@/core/toast/toast-context';
@@ -20,7 +21,6 @@ import {
   formatDurationInput,
   sumDurationMs,
 } from '../../forms/duration-input';
-import { FieldPair } from '../../forms/field-pair';
 import { FormExit } from '../../forms/form-exit';
 
 const MAX_COUNT = 99_999;
@@ -69,7 +69,7 @@ export function OpeningBalanceScreen() {
     >
       <Card>
         {FIELD_PAIRS.map((names) => (
-          <FieldPair key={names[0]}>
+          <FieldRow key={names[0]}>
             {names.map((name) => (
               <FormField
                 key={name}
@@ -79,7 +79,7 @@ export function OpeningBalanceScreen() {
                 label={t(`logbook.fields.${name}`)}
               />
             ))}
-          </FieldPair>
+          </FieldRow>
         ))}
       </Card>
       <Notice icon={BookMarked} message={t('logbook.openingBalance.intro')} />
