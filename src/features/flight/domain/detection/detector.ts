@@ -18,6 +18,9 @@ import { isVehicleManoeuvre } from './vehicle-manoeuvre';
 /** How long after a landing a new liftoff continues the flight. */
 const LISTENING_DURATION_MS = 3_600_000;
 
+/** Within the error of terrain data and GPS, a vehicle is on the ground. */
+const MAX_DRIVING_AGL_M = 20;
+
 export interface Detector {
   readonly detection: Detection;
   readonly history: MotionHistory;
@@ -59,6 +62,14 @@ export function expireListening(detector: Detector, timeMs: number): DetectorSte
   return detection.phase === 'landed' && timeMs - detection.detectedAtMs >= LISTENING_DURATION_MS
     ? { detector: createDetector(), events: [{ type: 'listeningEnded', cause: 'timeout' }] }
     : { detector, events: [] };
+}
+
+/** Whether the recorded movement is a vehicle's: it has manoeuvred, and never left the terrain. */
+export function isDriving({ detection, history, manoeuvredAtMs }: Detector): boolean {
+  if (detection.phase !== 'airborne' || detection.hasClimbed || manoeuvredAtMs === null)
+    return false;
+  const aglM = history.samples[history.samples.length - 1]?.lowestAglM ?? Infinity;
+  return manoeuvredAtMs >= detection.takeoffAtMs && aglM <= MAX_DRIVING_AGL_M;
 }
 
 function detectTransition(

@@ -24,6 +24,16 @@ test('hazards are silent on the ground', () => {
   expect(script.wait(30).state.warnings.visible).toEqual([]);
 });
 
+test('hazards are silent on the drive to the launch site', () => {
+  const script = armWithHazards({
+    airspaces: [createAirspace({ rings: [createSquare(0, 0, 5000)] })],
+  });
+
+  script.wait(60).driveUphill();
+
+  expect(script.state).toMatchObject({ phase: 'airborne', warnings: { visible: [] } });
+});
+
 test('an acknowledged obstacle warns again when the path meets it within 60 s', () => {
   const script = armWithHazards({ obstacles: [createPowerLine(450)] });
   script

@@ -4,6 +4,7 @@ import {
   detectFlightPhase,
   type DetectorStep,
   expireListening,
+  isDriving,
   stopDetector,
 } from '@/features/flight/domain/detection/detector';
 import { estimateFlightState } from '@/features/flight/domain/estimation/estimate-flight-state';
@@ -96,7 +97,7 @@ export function processSample(
   const isFix = sample.type === 'fix';
   const hazards = evaluateHazards(
     state.hazards,
-    { timeMs, flightState, isAirborne, isFix },
+    { timeMs, flightState, isAirborne: isAirborne && !isDriving(detector), isFix },
     inputs
   );
 
