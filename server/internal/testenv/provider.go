@@ -55,3 +55,26 @@ func (p *StubProvider) ListCalls() []ProviderCall {
 	defer p.mutex.Unlock()
 	return slices.Clone(p.calls)
 }
+
+// StartStalledProvider returns the URL of a provider that sends status 200 and never ends its reply.
+func StartStalledProvider(t testing.TB) string {
+	server := httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, request *http.Request) {
+		_ = http.NewResponseController(w).Flush()
+		select {
+		case <-request.Context().Done():
+		case <-t.Context().Done():
+		}
+	}))
+	t.Cleanup(server.Close)
+	return server.URL
+}
+
+// StartDisconnectingProvider returns the URL of a provider that closes each connection without a
+// reply.
+func StartDisconnectingProvider(t testing.TB) string {
+	server := httptest.NewServer(http.HandlerFunc(func(http.ResponseWriter, *http.Request) {
+		panic(http.ErrAbortHandler)
+	}))
+	t.Cleanup(server.Close)
+	return server.URL
+}

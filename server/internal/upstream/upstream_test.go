@@ -1,6 +1,7 @@
 package upstream_test
 
 import (
+	"context"
 	"fmt"
 	"net/http"
 	"net/http/httptest"
@@ -162,4 +163,14 @@ func TestErrorOmitsTheURL(t *testing.T) {
 	f := newFixture(t)
 
 	assert.NotContains(t, f.requireUnavailable("/\x7f?apikey=private").Error(), "private")
+}
+
+func TestStalledDownloadEndsAtTheProviderTimeout(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.provider.Timeout = 100 * time.Millisecond
+
+	_, err := f.client.Download(t.Context(), f.provider, upstream.Request{URL: testenv.StartStalledProvider(t), Decode: requireOK})
+
+	assert.ErrorIs(t, err, context.DeadlineExceeded)
 }
