@@ -76,5 +76,3 @@ export function createOfflineFeature(
     followRecorder,
   };
 }
-
-export type OfflineFeature = ReturnType<typeof createOfflineFeature>;

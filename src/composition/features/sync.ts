@@ -25,5 +25,3 @@ export function createSyncFeature(resources: AccountResources) {
 
   return { store: createSyncStore(engine), createRepository: engine.createRepository };
 }
-
-export type SyncFeature = ReturnType<typeof createSyncFeature>;

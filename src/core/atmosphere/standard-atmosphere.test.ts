@@ -2,7 +2,6 @@ import {
   computeBarometricAltitudeM,
   computePressureAltitudeM,
   computeQnhHpa,
-  convertInchesOfMercuryToHpa,
   convertMslToPressureAltitudeM,
   convertPressureAltitudeToMslM,
 } from './standard-atmosphere';
@@ -25,8 +24,4 @@ it('puts FL65 at 1818 m at QNH 993', () => {
 
 it('puts 600 m at QNH 983 at a pressure altitude of 852 m', () => {
   expect(convertMslToPressureAltitudeM(600, 983)).toBeCloseTo(852, 0);
-});
-
-it('converts 30.49 inHg to 1032.5 hPa', () => {
-  expect(convertInchesOfMercuryToHpa(30.49)).toBeCloseTo(1032.5, 1);
 });

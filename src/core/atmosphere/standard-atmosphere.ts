@@ -4,7 +4,6 @@ export const LAPSE_RATE_K_PER_M = 0.0065;
 
 const ALTITUDE_SCALE_M = 44_330;
 const PRESSURE_EXPONENT = 0.1903;
-const HPA_PER_INCH_OF_MERCURY = 33.8639;
 
 /** Returns what an altimeter set to `qnhHpa` shows at `pressureHpa`. */
 export function computeBarometricAltitudeM(pressureHpa: number, qnhHpa: number): number {
@@ -32,8 +31,4 @@ export function convertPressureAltitudeToMslM(pressureAltitudeM: number, qnhHpa:
 
 export function convertMslToPressureAltitudeM(altitudeMslM: number, qnhHpa: number): number {
   return computePressureAltitudeM(computePressureHpa(altitudeMslM, qnhHpa));
-}
-
-export function convertInchesOfMercuryToHpa(pressureInHg: number): number {
-  return pressureInHg * HPA_PER_INCH_OF_MERCURY;
 }

@@ -41,9 +41,6 @@ export const sizes = {
 export const motion = {
   pressedOpacity: 0.6,
   disabledOpacity: 0.4,
-  paneMs: 250,
-  enterMs: 300,
-  exitMs: 150,
 } as const;
 
 export const fonts = {

@@ -18,7 +18,7 @@ import { DAY_MS } from '@/core/units/time-format';
 import { listEvictableKeys } from './data/cell-manifest';
 import { listCells } from './domain/cells/cell';
 import { assessData } from './domain/data-status';
-import { type HazardKind, isFullyStored } from './domain/hazard-repository';
+import { HAZARD_KINDS, type HazardCoverage, type HazardKind } from './domain/hazard-repository';
 
 const LAUNCH_SITE = { lat: 47.2, lon: 8.5 };
 const REGION = createBoxAround(LAUNCH_SITE, 10_000);
@@ -53,6 +53,10 @@ function getDataState(kind: HazardKind) {
   const cells = app.account.hazards.store.getState().cells[kind];
   return assessData(kind, cells, createBoxAround(LAUNCH_SITE, 3000), app.platform.clock.nowMs())
     .state;
+}
+
+function isFullyStored(coverage: HazardCoverage): boolean {
+  return HAZARD_KINDS.every((kind) => coverage[kind].storedCount === coverage[kind].cellCount);
 }
 
 async function takeOff(): Promise<void> {

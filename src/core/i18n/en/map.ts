@@ -4,7 +4,6 @@ export const map = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   recentre: 'Centre on your position',
-  tilesUnavailable: 'Map unavailable',
   gps: 'GPS',
   hourSymbol: 'h',
   layers: {

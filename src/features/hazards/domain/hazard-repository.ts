@@ -44,7 +44,3 @@ export interface HazardRepository {
   /** Returns the cells of `pinId` to the size-limited cache. */
   unpin(pinId: string): Result<void, AppError>;
 }
-
-export function isFullyStored(coverage: HazardCoverage): boolean {
-  return HAZARD_KINDS.every((kind) => coverage[kind].storedCount === coverage[kind].cellCount);
-}

@@ -5,7 +5,6 @@ import { createRequiredContext } from '@/core/context/create-required-context';
 import type { BriefingPrinter } from '../domain/briefing-printer';
 import type { Forecast } from '../domain/forecast/forecast';
 import type { WeatherRepository } from '../domain/weather-repository';
-import type { WindProfile } from '../domain/wind/wind';
 import type { LocalWeatherStore } from './stores/local-weather-store';
 import type {
   WeatherSelectionState,
@@ -29,9 +28,4 @@ export function useWeatherSelection<Selected>(
 /** Returns the forecast around the phone. It follows the position while location updates run. */
 export function useLocalForecast(): Forecast | null {
   return useStore(useWeatherFeature().localStore, ({ forecast }) => forecast);
-}
-
-/** Returns the forecast wind that the flight computer is using. */
-export function useLocalWindProfile(): WindProfile | null {
-  return useStore(useWeatherFeature().localStore, ({ windProfile }) => windProfile);
 }

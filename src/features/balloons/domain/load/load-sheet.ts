@@ -14,7 +14,6 @@ const MAX_SHEET_AGE_MS = 12 * HOUR_MS;
 const personWeightSchema = z.number().min(0).max(MAX_PERSON_WEIGHT_KG);
 
 const passengerSchema = z.object({ name: z.string(), weightKg: personWeightSchema });
-export type Passenger = Readonly<z.infer<typeof passengerSchema>>;
 
 /** Holds every input, so that a later edit of the profile leaves a flight's sheet as it was. */
 export const loadSheetSchema = z.object({
