@@ -32,7 +32,7 @@ function editOffline(app: TestApp, notes: string, afterMs: number, id?: string):
   saveNotes(app, notes, id);
 }
 
-async function reconnect(...apps: TestApp[]): Promise<void> {
+async function reconnectApps(...apps: TestApp[]): Promise<void> {
   for (const app of apps) {
     app.platform.network.setOnline(true);
     await syncApps(app);
@@ -55,7 +55,7 @@ test('the newest edit wins, although the older one is uploaded last', async () =
   editOffline(phone, 'older', 1000);
   editOffline(tablet, 'newer', 2000);
 
-  await reconnect(tablet, phone);
+  await reconnectApps(tablet, phone);
 
   expect(listNotes()).toEqual(['newer', 'newer']);
 });
@@ -64,7 +64,7 @@ test('the loser of a tie adopts the stored version', async () => {
   editOffline(phone, 'first', 1000);
   editOffline(tablet, 'second', 1000);
 
-  await reconnect(phone, tablet);
+  await reconnectApps(phone, tablet);
 
   expect(listNotes()).toEqual(['first', 'first']);
 });
@@ -72,7 +72,7 @@ test('the loser of a tie adopts the stored version', async () => {
 test('an edit on a device whose clock is behind beats the version that it changed', async () => {
   editOffline(tablet, 'edited', -HOUR_MS);
 
-  await reconnect(tablet, phone);
+  await reconnectApps(tablet, phone);
 
   expect(listNotes()).toEqual(['edited', 'edited']);
 });
@@ -81,7 +81,7 @@ test('an edit stamped an hour ahead is restamped with the time of the server', a
   api.clock.advance(5000);
   editOffline(phone, 'ahead', HOUR_MS);
 
-  await reconnect(phone);
+  await reconnectApps(phone);
 
   expect(getServerRecord()?.updatedAt).toBe(api.clock.nowMs());
 });
@@ -92,12 +92,12 @@ test('the retry of a restamped edit does not overwrite a later edit', async () =
     (body as { updatedAt?: number } | undefined)?.updatedAt === api.clock.nowMs();
   api.intercept = ({ body }) => (isRestamped(body) ? 'timeout' : undefined);
   editOffline(phone, 'ahead', HOUR_MS);
-  await reconnect(phone);
+  await reconnectApps(phone);
   api.intercept = () => undefined;
   api.clock.advance(20_000);
   editOffline(tablet, 'later', 10_000);
 
-  await reconnect(tablet, phone);
+  await reconnectApps(tablet, phone);
 
   expect(listNotes()).toEqual(['later', 'later']);
 });
@@ -107,7 +107,7 @@ test('an old edit that is uploaded late still reaches the other device', async (
   saveNotes(tablet, 'recent');
   await syncApps(tablet, tablet);
 
-  await reconnect(phone, tablet);
+  await reconnectApps(phone, tablet);
 
   expect(getFlight(tablet, 'late')?.body.notes).toBe('old');
 });

@@ -27,7 +27,7 @@ const REGION: OfflineRegion = {
   download: null,
 };
 
-function select(overrides: Partial<Parameters<typeof selectTileSources>[0]>) {
+function selectSourcesWith(overrides: Partial<Parameters<typeof selectTileSources>[0]>) {
   return selectTileSources({
     networkLayers: [STREET, TOPOGRAPHIC],
     regions: [REGION],
@@ -39,23 +39,25 @@ function select(overrides: Partial<Parameters<typeof selectTileSources>[0]>) {
 }
 
 test('stored tiles lie under the network layer', () => {
-  expect(select({}).tileSources).toMatchObject([
+  expect(selectSourcesWith({}).tileSources).toMatchObject([
     { urlTemplate: 'file:///home/street', maxZoom: 13 },
     { urlTemplate: 'https://street', maxZoom: 17 },
   ]);
 });
 
 test('offline, no source claims a closer zoom than the stored tiles have', () => {
-  expect(select({ isOnline: false }).tileSources.map(({ maxZoom }) => maxZoom)).toEqual([13, 13]);
+  expect(selectSourcesWith({ isOnline: false }).tileSources.map(({ maxZoom }) => maxZoom)).toEqual([
+    13, 13,
+  ]);
 });
 
 test('a region without the chosen layer shows and credits its own', () => {
-  expect(select({ chosenId: 'topographic' })).toMatchObject({
+  expect(selectSourcesWith({ chosenId: 'topographic' })).toMatchObject({
     tileSources: [{ urlTemplate: 'file:///home/street' }, { urlTemplate: 'https://topographic' }],
     attribution: 'Street credit · Topo credit',
   });
 });
 
 test('a region keeps its attribution without a catalog', () => {
-  expect(select({ networkLayers: [] }).attribution).toBe('Street credit');
+  expect(selectSourcesWith({ networkLayers: [] }).attribution).toBe('Street credit');
 });

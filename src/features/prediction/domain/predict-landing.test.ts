@@ -13,7 +13,7 @@ const DRIFT: DriftModel = {
   getVelocity: () => ({ eastMps: 5, northMps: 0 }),
 };
 
-function predict(drift: Partial<DriftModel>, lookup = FLAT) {
+function predictWithDrift(drift: Partial<DriftModel>, lookup = FLAT) {
   return predictLanding(NO_LANDING_PREDICTION, { ...DRIFT, ...drift }, { timeMs: 0, lookup });
 }
 
@@ -22,7 +22,7 @@ function createSlope(gradient: number): TerrainLookup {
 }
 
 it('sums the drift of each layer', () => {
-  const { point } = predict({
+  const { point } = predictWithDrift({
     getVelocity: (altitudeMslM) =>
       altitudeMslM > 800 ? { eastMps: 5, northMps: 0 } : { eastMps: 0, northMps: 2 },
   });
@@ -37,30 +37,33 @@ it.each([
   { gradient: 0.1, timeToLandingS: 160 },
   { gradient: -0.15, timeToLandingS: 320 },
 ])('ends on terrain with a gradient of $gradient', ({ gradient, timeToLandingS }) => {
-  expect(predict({}, createSlope(gradient)).point?.timeToLandingS).toBeCloseTo(timeToLandingS, 0);
+  expect(predictWithDrift({}, createSlope(gradient)).point?.timeToLandingS).toBeCloseTo(
+    timeToLandingS,
+    0
+  );
 });
 
 it.each([1, 0, -0.09])('is hidden at a vertical speed of %d m/s', (verticalSpeedMps) => {
-  expect(predict({ verticalSpeedMps })).toEqual(NO_LANDING_PREDICTION);
+  expect(predictWithDrift({ verticalSpeedMps })).toEqual(NO_LANDING_PREDICTION);
 });
 
 it('is hidden over unknown terrain', () => {
-  expect(predict({}, () => null)).toEqual(NO_LANDING_PREDICTION);
+  expect(predictWithDrift({}, () => null)).toEqual(NO_LANDING_PREDICTION);
 });
 
 it('puts the area downwind of the point in a fast descent', () => {
-  const { point, area } = predict({});
+  const { point, area } = predictWithDrift({});
   expect(area!.lon).toBeGreaterThan(point!.lon);
 });
 
 it('puts the area short of the point in a very slow descent', () => {
-  const { point, area } = predict({ verticalSpeedMps: -0.15 });
+  const { point, area } = predictWithDrift({ verticalSpeedMps: -0.15 });
   expect(area!.lon).toBeLessThan(point!.lon);
 });
 
 it('fades the area out over 5 s in level flight', () => {
   const level = { ...DRIFT, verticalSpeedMps: 0 };
-  const fading = predictLanding(predict({}), level, { timeMs: 2500, lookup: FLAT });
+  const fading = predictLanding(predictWithDrift({}), level, { timeMs: 2500, lookup: FLAT });
   expect(fading).toMatchObject({ point: null, area: { opacity: 0.5 } });
   expect(predictLanding(fading, level, { timeMs: 5000, lookup: FLAT }).area).toBeNull();
 });

@@ -20,18 +20,21 @@ const MAST: ObstacleWarning = {
 };
 const SERIOUS_MAST: Warning = { ...MAST, severity: 'serious', timeToConflictS: 40 };
 
-function update(list: WarningList, conditions: Warning[], timeS: number) {
+function updateList(list: WarningList, conditions: Warning[], timeS: number) {
   return updateWarningList(list, conditions, { timeMs: timeS * 1000, isAirborne: true });
 }
 
 function createAcknowledged(warning: Warning): WarningList {
-  return acknowledgeWarning(update(EMPTY_WARNING_LIST, [warning], 0).list, warning.id);
+  return acknowledgeWarning(updateList(EMPTY_WARNING_LIST, [warning], 0).list, warning.id);
 }
 
 it('raises a warning once and keeps it visible', () => {
-  const first = update(EMPTY_WARNING_LIST, [MAST], 0);
+  const first = updateList(EMPTY_WARNING_LIST, [MAST], 0);
   expect(first.raised).toEqual([{ warning: MAST, isWorsened: false }]);
-  expect(update(first.list, [MAST], 1)).toMatchObject({ list: { visible: [MAST] }, raised: [] });
+  expect(updateList(first.list, [MAST], 1)).toMatchObject({
+    list: { visible: [MAST] },
+    raised: [],
+  });
 });
 
 it('orders by severity, kind and distance', () => {
@@ -41,39 +44,41 @@ it('orders by severity, kind and distance', () => {
     { ...MAST, id: 'near', distanceM: 100 },
     { ...SERIOUS_MAST, id: 'serious' },
   ];
-  const ids = update(EMPTY_WARNING_LIST, conditions, 0).list.visible.map(({ id }) => id);
+  const ids = updateList(EMPTY_WARNING_LIST, conditions, 0).list.visible.map(({ id }) => id);
   expect(ids).toEqual(['serious', 'near', 'far', 'storageFailure']);
 });
 
 it('shows only the worst warning of a hazard', () => {
-  expect(update(EMPTY_WARNING_LIST, [MAST, SERIOUS_MAST], 0).list.visible).toEqual([SERIOUS_MAST]);
+  expect(updateList(EMPTY_WARNING_LIST, [MAST, SERIOUS_MAST], 0).list.visible).toEqual([
+    SERIOUS_MAST,
+  ]);
 });
 
 it('hides only the acknowledged hazard', () => {
   const other = { ...MAST, id: 'other' };
-  expect(update(createAcknowledged(MAST), [MAST, other], 1).list.visible).toEqual([other]);
+  expect(updateList(createAcknowledged(MAST), [MAST, other], 1).list.visible).toEqual([other]);
 });
 
 it('raises an acknowledged warning that gets worse', () => {
-  expect(update(createAcknowledged(MAST), [SERIOUS_MAST], 1)).toMatchObject({
+  expect(updateList(createAcknowledged(MAST), [SERIOUS_MAST], 1)).toMatchObject({
     list: { visible: [SERIOUS_MAST] },
     raised: [{ isWorsened: true }],
   });
 });
 
 it('raises a warning that eased for 20 s and gets worse again', () => {
-  const { list } = update(createAcknowledged(SERIOUS_MAST), [MAST], 20);
-  expect(update(list, [SERIOUS_MAST], 21).raised).toHaveLength(1);
+  const { list } = updateList(createAcknowledged(SERIOUS_MAST), [MAST], 20);
+  expect(updateList(list, [SERIOUS_MAST], 21).raised).toHaveLength(1);
 });
 
 it('stays silent for a hazard that hovers at its threshold', () => {
-  const { list } = update(createAcknowledged(MAST), [], 5);
-  expect(update(list, [MAST], 6).raised).toEqual([]);
+  const { list } = updateList(createAcknowledged(MAST), [], 5);
+  expect(updateList(list, [MAST], 6).raised).toEqual([]);
 });
 
 it('raises a warning that cleared for 20 s and comes back', () => {
-  const { list } = update(createAcknowledged(MAST), [], 20);
-  expect(update(list, [MAST], 21).raised).toEqual([{ warning: MAST, isWorsened: false }]);
+  const { list } = updateList(createAcknowledged(MAST), [], 20);
+  expect(updateList(list, [MAST], 21).raised).toEqual([{ warning: MAST, isWorsened: false }]);
 });
 
 it('leaves out hazards on the ground', () => {

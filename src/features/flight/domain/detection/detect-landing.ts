@@ -89,7 +89,11 @@ export function createLandedEvent(
   return { type: 'landed', landingAtMs, isPossibleGroundMovement: !flight.hasClimbed, cause };
 }
 
-function land(flight: Airborne, landingAtMs: number, context: EvidenceContext): DetectionStep {
+function recordLanding(
+  flight: Airborne,
+  landingAtMs: number,
+  context: EvidenceContext
+): DetectionStep {
   const { takeoffAtMs, takeoffAltitudes, lastFixAtMs } = flight;
   const events = [createLandedEvent(flight, landingAtMs, 'detected')];
   if (!flight.hasClimbed) {
@@ -120,7 +124,7 @@ export function detectLanding(previous: Airborne, context: EvidenceContext): Det
   const { history, sample } = context;
   const flight = updateFlight(previous, context);
   const isDrivingAway = context.manoeuvredAtMs === sample.timeMs && flight.rest?.hasBeenLeft;
-  if (flight.rest && isDrivingAway) return land(flight, flight.rest.sinceMs, context);
+  if (flight.rest && isDrivingAway) return recordLanding(flight, flight.rest.sinceMs, context);
 
   const motionlessMs = sample.timeMs - Math.max(flight.movedUntilMs, history.continuousSinceMs);
   if (motionlessMs < LANDING_DURATION_MS) {
@@ -129,7 +133,7 @@ export function detectLanding(previous: Airborne, context: EvidenceContext): Det
     return { detection: isTouchdown ? markRest(flight, sample) : flight, events: [] };
   }
   if (motionlessMs >= ALOFT_LANDING_DURATION_MS || !isAloft(flight, sample)) {
-    return land(flight, findLandingTimeMs(flight), context);
+    return recordLanding(flight, findLandingTimeMs(flight), context);
   }
   return { detection: markRest(flight, sample), events: [] };
 }

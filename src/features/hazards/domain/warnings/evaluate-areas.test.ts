@@ -18,7 +18,7 @@ import type { OwnMotion } from './own-motion';
 
 const EASTWARD = { velocity: createVelocity(90, 5) };
 
-function evaluate(own: OwnMotion, changes: Partial<Airspace> = {}) {
+function listWarnings(own: OwnMotion, changes: Partial<Airspace> = {}) {
   const { airspaces } = indexHazards({ airspaces: [createAirspace(changes)] });
   return evaluateAirspaces(own, airspaces, () => own.groundElevationM);
 }
@@ -28,10 +28,10 @@ describe('limits', () => {
     const lower = createFlightLevel(65);
     const band = resolveBand(createAirspace({ lower }), { qnhHpa: 993, groundElevationM: 0 });
     expect(band.floorMslM).toBeCloseTo(1818, 0);
-    expect(evaluate(createMotion(1850, { qnhHpa: 993 }), { lower })).toMatchObject([
+    expect(listWarnings(createMotion(1850, { qnhHpa: 993 }), { lower })).toMatchObject([
       { isInside: true, severity: 'warning' },
     ]);
-    expect(evaluate(createMotion(1850), { lower })).toEqual([]);
+    expect(listWarnings(createMotion(1850), { lower })).toEqual([]);
   });
 
   test('a ceiling of 1000 ft AGL over 800 m terrain is 1104.8 m MSL', () => {
@@ -57,18 +57,18 @@ describe('limits', () => {
 
   test('a ceiling above unknown terrain warns, marked as estimated', () => {
     expect(
-      evaluate(createMotion(2000, { groundElevationM: null }), { upper: createAglLimit(1000) })
+      listWarnings(createMotion(2000, { groundElevationM: null }), { upper: createAglLimit(1000) })
     ).toMatchObject([{ isHeightEstimated: true }]);
   });
 
   test('an unknown own altitude warns', () => {
-    expect(evaluate(createMotion(null), { lower: createFlightLevel(65) })).toHaveLength(1);
+    expect(listWarnings(createMotion(null), { lower: createFlightLevel(65) })).toHaveLength(1);
   });
 });
 
 describe('which airspaces warn', () => {
   test.each(['A', 'B', 'C', 'D'] as const)('class %s warns', (airspaceClass) => {
-    expect(evaluate(createMotion(500), { class: airspaceClass })).toMatchObject([
+    expect(listWarnings(createMotion(500), { class: airspaceClass })).toMatchObject([
       { designation: airspaceClass },
     ]);
   });
@@ -76,22 +76,22 @@ describe('which airspaces warn', () => {
   test.each(['ctr', 'tmz', 'rmz', 'restricted', 'danger', 'prohibited'] as const)(
     'type %s warns in class G',
     (type) => {
-      expect(evaluate(createMotion(500), { class: 'G', type })).toHaveLength(1);
+      expect(listWarnings(createMotion(500), { class: 'G', type })).toHaveLength(1);
     }
   );
 
   test.each(['E', 'F', 'G'] as const)('class %s does not warn', (airspaceClass) => {
-    expect(evaluate(createMotion(500), { class: airspaceClass })).toEqual([]);
+    expect(listWarnings(createMotion(500), { class: airspaceClass })).toEqual([]);
   });
 
   test.each(['fir', 'fis'] as const)('a %s sector does not warn, even in class C', (type) => {
-    expect(evaluate(createMotion(500), { class: 'C', type })).toEqual([]);
+    expect(listWarnings(createMotion(500), { class: 'C', type })).toEqual([]);
   });
 });
 
 describe('predicted entry', () => {
   test('at 1200 ft, descending 2 m/s, a zone up to 1000 ft is entered in 30 s', () => {
-    const [warning] = evaluate(createMotion(365.76, { verticalSpeedMps: -2 }), {
+    const [warning] = listWarnings(createMotion(365.76, { verticalSpeedMps: -2 }), {
       upper: createMslLimit(1000),
     });
     expect(warning?.isInside).toBe(false);
@@ -100,14 +100,14 @@ describe('predicted entry', () => {
   });
 
   test('a climb towards a floor warns', () => {
-    const [warning] = evaluate(createMotion(609.6, { verticalSpeedMps: 2 }), {
+    const [warning] = listWarnings(createMotion(609.6, { verticalSpeedMps: 2 }), {
       lower: createMslLimit(3000),
     });
     expect(warning?.timeToConflictS).toBeCloseTo(152.4);
   });
 
   test('a boundary 290 s ahead warns with its distance and direction', () => {
-    const [warning] = evaluate(createMotion(500, EASTWARD), {
+    const [warning] = listWarnings(createMotion(500, EASTWARD), {
       rings: [createSquare(2450, 0, 1000)],
     });
     expect(warning).toMatchObject({ severity: 'caution', bearingDeg: 90 });
@@ -116,20 +116,20 @@ describe('predicted entry', () => {
   });
 
   test('a boundary 310 s ahead does not warn', () => {
-    expect(evaluate(createMotion(500, EASTWARD), { rings: [createSquare(2550, 0, 1000)] })).toEqual(
-      []
-    );
+    expect(
+      listWarnings(createMotion(500, EASTWARD), { rings: [createSquare(2550, 0, 1000)] })
+    ).toEqual([]);
   });
 
   test('a path that passes beside the zone does not warn', () => {
     expect(
-      evaluate(createMotion(500, EASTWARD), { rings: [createSquare(500, 1100, 1000)] })
+      listWarnings(createMotion(500, EASTWARD), { rings: [createSquare(500, 1100, 1000)] })
     ).toEqual([]);
   });
 
   test('a climb that reaches the floor only after leaving the zone does not warn', () => {
     expect(
-      evaluate(createMotion(660, { ...EASTWARD, verticalSpeedMps: 1 }), {
+      listWarnings(createMotion(660, { ...EASTWARD, verticalSpeedMps: 1 }), {
         lower: createMslLimit(3000),
       })
     ).toEqual([]);
@@ -137,7 +137,7 @@ describe('predicted entry', () => {
 
   test('a steep descent does not hide a zone ahead that begins at the surface', () => {
     expect(
-      evaluate(createMotion(200, { ...EASTWARD, verticalSpeedMps: -4 }), {
+      listWarnings(createMotion(200, { ...EASTWARD, verticalSpeedMps: -4 }), {
         rings: [createSquare(2000, 0, 1000)],
       })
     ).toHaveLength(1);
@@ -145,8 +145,10 @@ describe('predicted entry', () => {
 
   test('a hole is outside, and leaving it is an entry', () => {
     const rings = [createSquare(0, 0, 5000), createSquare(0, 0, 500)];
-    expect(evaluate(createMotion(500), { rings })).toEqual([]);
-    expect(evaluate(createMotion(500, EASTWARD), { rings })[0]?.timeToConflictS).toBeCloseTo(100);
+    expect(listWarnings(createMotion(500), { rings })).toEqual([]);
+    expect(listWarnings(createMotion(500, EASTWARD), { rings })[0]?.timeToConflictS).toBeCloseTo(
+      100
+    );
   });
 
   test('a zone across the antimeridian warns on both sides', () => {
@@ -160,7 +162,7 @@ describe('predicted entry', () => {
     ];
     for (const lon of [179.95, -179.95]) {
       expect(
-        evaluate(createMotion(500, { position: { lat: -16.5, lon } }), { rings })
+        listWarnings(createMotion(500, { position: { lat: -16.5, lon } }), { rings })
       ).toMatchObject([{ isInside: true }]);
     }
   });

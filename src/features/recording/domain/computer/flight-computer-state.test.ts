@@ -8,7 +8,7 @@ import {
   restoreCheckpoint,
 } from './flight-computer-state';
 
-function restart(script: FlightScript): FlightScript {
+function restartComputer(script: FlightScript): FlightScript {
   const json = JSON.stringify(createCheckpoint(script.state));
   script.state = restoreCheckpoint(flightCheckpointSchema.parse(JSON.parse(json)));
   return script;
@@ -17,16 +17,16 @@ function restart(script: FlightScript): FlightScript {
 it('resumes a flight with its takeoff time', () => {
   const script = new FlightScript().arm().wait(90).climb();
   const { takeoffAtMs } = script.state;
-  expect(restart(script).descend().wait(70).flights).toMatchObject([{ takeoffAtMs }]);
+  expect(restartComputer(script).descend().wait(70).flights).toMatchObject([{ takeoffAtMs }]);
 });
 
 it('keeps listening after a landing', () => {
-  const script = restart(new FlightScript().arm().wait(90).climb().descend().wait(70));
+  const script = restartComputer(new FlightScript().arm().wait(90).climb().descend().wait(70));
   expect(script.wait(60).climb().stop().flights).toMatchObject([{ landingCount: 2 }]);
 });
 
 it('ends a flight at its last fix when the app returns a day later on the ground', () => {
-  const script = restart(new FlightScript().arm().wait(90).climb());
+  const script = restartComputer(new FlightScript().arm().wait(90).climb());
   const lastFixMs = script.timeMs;
   script.timeMs += 86_400_000;
   script.altitudeMslM = script.groundElevationM;
@@ -39,5 +39,5 @@ it('keeps an acknowledgement', () => {
   script.inputs = { ...script.inputs, externalWarnings: [STORAGE_FAILURE_WARNING] };
   script.wait(1);
   script.apply({ type: 'acknowledgeWarning', timeMs: script.timeMs, warningId: 'storageFailure' });
-  expect(restart(script).wait(1).state.warnings.visible).toEqual([]);
+  expect(restartComputer(script).wait(1).state.warnings.visible).toEqual([]);
 });

@@ -27,7 +27,7 @@ function createForecast(ageH: number): QnhForecast {
   return { fetchedAtMs: getPastMs(ageH * 60), hours };
 }
 
-function select(sources: Partial<QnhSources>) {
+function selectQnhWith(sources: Partial<QnhSources>) {
   return selectQnh({
     nowMs: NOW_MS,
     position: POSITION,
@@ -44,7 +44,7 @@ describe("the pilot's entry", () => {
   const oldManual = { hpa: 1020, enteredAtMs: getPastMs(181) };
 
   it('comes before a report', () => {
-    expect(select({ manual, reports: [createReport(1018)] })).toMatchObject({
+    expect(selectQnhWith({ manual, reports: [createReport(1018)] })).toMatchObject({
       source: 'manual',
       hpa: 1020,
       conflictingReport: null,
@@ -52,34 +52,36 @@ describe("the pilot's entry", () => {
   });
 
   it('names a report that differs by over 2 hPa', () => {
-    expect(select({ manual, reports: [createReport(1017)] })).toMatchObject({
+    expect(selectQnhWith({ manual, reports: [createReport(1017)] })).toMatchObject({
       conflictingReport: { stationId: 'K20', hpa: 1017 },
     });
   });
 
   it('lapses after 3 h on the ground', () => {
-    expect(select({ manual: oldManual })).toBe(FALLBACK_QNH);
+    expect(selectQnhWith({ manual: oldManual })).toBe(FALLBACK_QNH);
   });
 
   it('holds in a flight of over 3 h', () => {
     const recorder = { ...ON_GROUND, isAirborne: true };
-    expect(select({ manual: oldManual, recorder }).hpa).toBe(1020);
+    expect(selectQnhWith({ manual: oldManual, recorder }).hpa).toBe(1020);
   });
 
   it('holds after an intermediate landing', () => {
     const recorder = { ...ON_GROUND, lastLandingAtMs: getPastMs(5) };
-    expect(select({ manual: oldManual, recorder }).hpa).toBe(1020);
+    expect(selectQnhWith({ manual: oldManual, recorder }).hpa).toBe(1020);
   });
 
   it('lapses when the recorder stops', () => {
-    expect(select({ manual, recorder: { ...ON_GROUND, lastStopAtMs: NOW_MS } })).toBe(FALLBACK_QNH);
+    expect(selectQnhWith({ manual, recorder: { ...ON_GROUND, lastStopAtMs: NOW_MS } })).toBe(
+      FALLBACK_QNH
+    );
   });
 });
 
 describe('an airport report', () => {
   it('is the nearest one that has a QNH', () => {
     const reports = [createReport(1011, 60), createReport(null, 5), createReport(1012, 30)];
-    expect(select({ reports, forecast: createForecast(1) }).hpa).toBe(1012);
+    expect(selectQnhWith({ reports, forecast: createForecast(1) }).hpa).toBe(1012);
   });
 
   it.each([
@@ -87,19 +89,24 @@ describe('an airport report', () => {
     { distanceKm: 101, ageMin: 10, source: 'fallback' },
     { distanceKm: 20, ageMin: 91, source: 'fallback' },
   ])('at $distanceKm km and $ageMin min gives $source', ({ distanceKm, ageMin, source }) => {
-    expect(select({ reports: [createReport(1012, distanceKm, ageMin)] }).source).toBe(source);
+    expect(selectQnhWith({ reports: [createReport(1012, distanceKm, ageMin)] }).source).toBe(
+      source
+    );
   });
 });
 
 describe("the weather service's value", () => {
   it('is that of the current hour', () => {
-    expect(select({ forecast: createForecast(11) })).toMatchObject({
+    expect(selectQnhWith({ forecast: createForecast(11) })).toMatchObject({
       source: 'weather',
       hpa: 1008,
     });
   });
 
   it('gives way to 1013.25 hPa when fetched 13 h ago', () => {
-    expect(select({ forecast: createForecast(13) })).toEqual({ source: 'fallback', hpa: 1013.25 });
+    expect(selectQnhWith({ forecast: createForecast(13) })).toEqual({
+      source: 'fallback',
+      hpa: 1013.25,
+    });
   });
 });
