@@ -47,6 +47,22 @@ test('speech is audible in the background and with the silent switch on', async 
   );
 });
 
+test('the first sound after a transmission resets the iOS session mode', async () => {
+  const session = createExpoAudioSession();
+  session.beginCapture();
+  session.endCapture();
+
+  await session.enablePlayback();
+  await session.enablePlayback();
+
+  const { calls } = jest.mocked(Audio.setAudioModeAsync).mock;
+  expect(calls.map(([mode]) => mode.interruptionMode)).toEqual([
+    'doNotMix',
+    'mixWithOthers',
+    'mixWithOthers',
+  ]);
+});
+
 test('iOS returns to the user’s brightness in the background', async () => {
   jest.mocked(Brightness.getBrightnessAsync).mockResolvedValue(0.8);
   const appState = createFakeAppState();
