@@ -1,3 +1,7 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = 'flatbush|flatqueue|d3-[a-z-]+|internmap';
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' };
 const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/bench'];
 
@@ -7,7 +11,7 @@ const nodeProject = {
   moduleNameMapper,
   testEnvironment: 'node',
   transform: { '\\.(ts|tsx|m?js)$': '@swc/jest' },
-  transformIgnorePatterns: ['/node_modules/(?!(flatbush|flatqueue|d3-[a-z-]+|internmap)/)'],
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES})/)`],
 };
 
 module.exports = {
@@ -25,11 +29,14 @@ module.exports = {
       displayName: 'native',
       preset: 'jest-expo',
       testMatch: ['**/*.native.test.ts?(x)'],
+      transform: { '\\.mjs$': '@swc/jest' },
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`)
+      ),
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       moduleNameMapper: {
         ...moduleNameMapper,
-        '^flatbush$': '<rootDir>/node_modules/flatbush/flatbush.js',
         '^lucide-react-native/icons/(.*)$':
           '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       },
