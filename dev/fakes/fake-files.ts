@@ -1,6 +1,7 @@
 import { errAsync, okAsync, type ResultAsync } from 'neverthrow';
 
 import { type AppError, createAppError } from '@/core/errors/app-error';
+import { sumBy } from '@/core/math/sum-by';
 import type { Observable } from '@/core/platform/emitter';
 import type { FetchBytes } from '@/core/platform/fetch-bytes';
 import type { FileEntry, FileService } from '@/core/platform/files';
@@ -50,8 +51,7 @@ export function createFakeFiles(
     },
     writeBytes,
     exists: (path) => findFiles(path).length > 0,
-    getSizeBytes: (path) =>
-      okAsync(findFiles(path).reduce((total, [, bytes]) => total + bytes.length, 0)),
+    getSizeBytes: (path) => okAsync(sumBy(findFiles(path), ([, bytes]) => bytes.length)),
     list: (directoryPath) => okAsync(listDirectory(directoryPath)),
     move: (sourcePath, destinationPath) => {
       const sourceFiles = findFiles(sourcePath);

@@ -1,6 +1,7 @@
 import { err, ok, Result, type ResultAsync, safeTry } from 'neverthrow';
 
 import { type AppError, createAppError } from '@/core/errors/app-error';
+import { sumBy } from '@/core/math/sum-by';
 import { HAZARD_KINDS, type HazardRepository } from '@/features/hazards/domain/hazard-repository';
 import type { Terrain } from '@/features/terrain/domain/terrain';
 
@@ -112,7 +113,7 @@ function downloadRegion(
     yield* hazardResult;
 
     const coverage = hazards.getCoverage(box);
-    const hazardBytes = HAZARD_KINDS.reduce((sum, kind) => sum + coverage[kind].sizeBytes, 0);
+    const hazardBytes = sumBy(HAZARD_KINDS, (kind) => coverage[kind].sizeBytes);
     const tileBytes = yield* tiles.getSizeBytes(id);
     return ok(tileBytes + hazardBytes + (hasTerrain ? computeTerrainSizeBytes(box) : 0));
   });

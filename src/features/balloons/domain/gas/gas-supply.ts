@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { sumBy } from '@/core/math/sum-by';
+
 import { type Cylinder, cylinderSchema, getAvailableKg } from '../cylinder';
-import { sumBy } from '../sum-by';
 
 export const gasSupplySchema = z.object({
   /** In the order of use. Exactly one is `inUse` while any holds gas. */

@@ -1,4 +1,5 @@
-import { sumBy } from '../sum-by';
+import { sumBy } from '@/core/math/sum-by';
+
 import { computeLift, type Lift } from './lift';
 import type { LoadSheet } from './load-sheet';
 

@@ -2,6 +2,7 @@ import { err, ok, type Result, ResultAsync } from 'neverthrow';
 
 import { type AppError, createAppError } from '@/core/errors/app-error';
 import type { BoundingBox } from '@/core/geo/coordinates';
+import { sumBy } from '@/core/math/sum-by';
 import type { Clock } from '@/core/platform/clock';
 
 import {
@@ -33,7 +34,7 @@ function measureCoverage(storage: CellStorage, kind: HazardKind, box: BoundingBo
     cellCount: cells.length,
     storedCount: records.length,
     uncoveredCount: records.filter(({ coverage }) => coverage === 'none').length,
-    sizeBytes: records.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
+    sizeBytes: sumBy(records, ({ sizeBytes }) => sizeBytes),
     fetchedAtMs:
       records.length > 0 ? Math.min(...records.map(({ fetchedAtMs }) => fetchedAtMs)) : null,
   };

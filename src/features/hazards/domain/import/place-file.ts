@@ -1,6 +1,7 @@
 import type { Result } from 'neverthrow';
 
 import type { LatLon } from '@/core/geo/coordinates';
+import { sumBy } from '@/core/math/sum-by';
 
 import type { AreaShape } from '../sensitive-area';
 
@@ -52,6 +53,6 @@ export function mergePlaces(files: readonly PlaceFile[]): PlaceFile {
   return {
     areas: files.flatMap(({ areas }) => areas),
     points: files.flatMap(({ points }) => points),
-    openLineCount: files.reduce((sum, { openLineCount }) => sum + openLineCount, 0),
+    openLineCount: sumBy(files, ({ openLineCount }) => openLineCount),
   };
 }

@@ -1,4 +1,5 @@
 import { forEachInSlices } from '@/core/collections/for-each-in-slices';
+import { sumBy } from '@/core/math/sum-by';
 import { MINUTE_MS } from '@/core/units/time-format';
 import type { FlightState } from '@/features/flight/domain/estimation/flight-state';
 import type { FlightTimes } from '@/features/flight/domain/flight';
@@ -36,7 +37,7 @@ function createPoint(fix: FileFix, state: FlightState | null): TrackPoint {
 
 /** An export keeps its times, which the pilot may have corrected. */
 function spanWholeTrack(points: readonly TrackPoint[], detected: readonly FlightTimes[]) {
-  const landingCount = detected.reduce((sum, flight) => sum + flight.landingCount, 0);
+  const landingCount = sumBy(detected, (flight) => flight.landingCount);
   return {
     takeoffAtMs: points[0]?.timeMs ?? 0,
     landingAtMs: points.at(-1)?.timeMs ?? 0,

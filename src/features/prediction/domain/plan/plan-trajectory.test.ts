@@ -1,3 +1,5 @@
+import { createForecastHour } from '@dev/fakes/sample-forecast';
+
 import { HOUR_MS } from '@/core/units/time-format';
 import type { Forecast, WeatherModelId } from '@/features/weather/domain/forecast/forecast';
 
@@ -17,20 +19,11 @@ const PLAN: TrajectoryPlan = {
 function createForecast(model: WeatherModelId, speedMps: number, hourCount = 4): Forecast {
   const hours = Array.from({ length: hourCount }, (_, index) => {
     const validAtMs = index * HOUR_MS;
-    return {
-      validAtMs,
+    return createForecastHour(index, {
       wind: [
         { source: 'model' as const, model, validAtMs, altitudeMslM: 700, fromDeg: 270, speedMps },
       ],
-      gustMps: null,
-      temperatureC: null,
-      dewPointC: null,
-      qnhHpa: null,
-      visibilityM: null,
-      precipitationMm: null,
-      capeJPerKg: null,
-      cloudCoverPercent: null,
-    };
+    });
   });
   return { model, groundElevationMslM: 650, fetchedAtMs: 0, hours };
 }

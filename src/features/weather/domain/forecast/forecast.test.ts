@@ -1,3 +1,5 @@
+import { createForecastHour } from '@dev/fakes/sample-forecast';
+
 import { HOUR_MS } from '@/core/units/time-format';
 
 import type { WindLayer } from '../wind/wind';
@@ -16,19 +18,7 @@ function createForecast(hours: readonly Partial<ForecastHour>[]): Forecast {
     model: 'gfs',
     groundElevationMslM: 600,
     fetchedAtMs: 0,
-    hours: hours.map((changes, index) => ({
-      validAtMs: index * HOUR_MS,
-      wind: [],
-      gustMps: null,
-      temperatureC: null,
-      dewPointC: null,
-      qnhHpa: null,
-      visibilityM: null,
-      precipitationMm: null,
-      capeJPerKg: null,
-      cloudCoverPercent: null,
-      ...changes,
-    })),
+    hours: hours.map((changes, index) => createForecastHour(index, changes)),
   };
 }
 

@@ -9,12 +9,12 @@ import { Column, Row } from '@/core/components/layout';
 import { Card } from '@/core/components/section';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
+import { sumBy } from '@/core/math/sum-by';
 import { useTheme } from '@/core/theme/theme';
 import { hues, sizes } from '@/core/theme/tokens';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 
 import type { Profile } from '../../../domain/profiles';
-import { sumBy } from '../../../domain/sum-by';
 
 const DISC_COLORS = [hues.blue, hues.teal, hues.purple, hues.pink, hues.green];
 
