@@ -55,9 +55,7 @@ export function FigureGrid({ columnCount = 3, children }: FigureGridProps) {
   return (
     <Row wrap align="flex-start" style={{ rowGap: spacing.md }}>
       {Children.map(Children.toArray(children), (figure) => (
-        <View style={{ width: `${widthPercent}%`, paddingRight: spacing.xs }}>
-          {figure}
-        </View>
+        <View style={{ width: `${widthPercent}%`, paddingRight: spacing.xs }}>{figure}</View>
       ))}
     </Row>
   );

@@ -50,7 +50,7 @@ export function Screen({
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="footnote" color="secondary">
+            <AppText variant="footnote" color="secondary" maxFontSizeMultiplier={1.2}>
               {subtitle}
             </AppText>
           ) : null}

@@ -15,6 +15,8 @@ import { Column, Row } from './layout';
 
 const MULTILINE_MIN_HEIGHT = 112;
 const MAX_FONT_SCALE = 1.4;
+/** A unit takes its width from the input. */
+const MAX_UNIT_FONT_SCALE = 1.1;
 
 const keyboards = {
   text: {},
@@ -73,7 +75,12 @@ export function TextField({
           style={[styles.input, inputProps.multiline && styles.multiline]}
         />
         {unit && (
-          <AppText variant="detail" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.unit}>
+          <AppText
+            variant="detail"
+            color="secondary"
+            maxFontSizeMultiplier={MAX_UNIT_FONT_SCALE}
+            style={styles.unit}
+          >
             {unit}
           </AppText>
         )}

@@ -47,9 +47,16 @@ export function describeBindingLimit({ bindingLimit, lift }: Load, format: Forma
   return t(`balloons.load.limitedBy.${bindingLimit.type}`, { altitude });
 }
 
-export function describeSheet({ balloon, calculatedAtMs }: LoadSheet): string {
-  const time = `${formatDate(calculatedAtMs)}, ${formatTime(calculatedAtMs)}`;
-  return [balloon.name, balloon.registration, time].filter(Boolean).join(' · ');
+export function describeBalloon({ balloon }: LoadSheet): string {
+  return [balloon.name, balloon.registration].filter(Boolean).join(' · ');
+}
+
+export function describeCalculationTime({ calculatedAtMs }: LoadSheet): string {
+  return `${formatDate(calculatedAtMs)}, ${formatTime(calculatedAtMs)}`;
+}
+
+export function describeSheet(sheet: LoadSheet): string {
+  return `${describeBalloon(sheet)} · ${describeCalculationTime(sheet)}`;
 }
 
 export function listLiftLines(lift: Lift, format: Formatter): SheetLine[] {

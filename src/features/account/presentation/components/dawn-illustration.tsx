@@ -1,4 +1,5 @@
 import { formatHex, interpolate, samples } from 'culori';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
@@ -18,9 +19,41 @@ const RIDGE_COLORS = samples(RIDGE_PATHS.length).map((fraction) =>
   formatHex(interpolate([fixedColors.paleSky, fixedColors.nightSky])(fraction))
 );
 
-function Balloon({ transform }: { readonly transform: string }) {
+const VIEW_BOX_WIDTH = 390;
+const VIEW_BOX_BOTTOM = 340;
+/** The distance from a balloon's origin to its crown at `scale` 1. */
+const CROWN_OFFSET = 34;
+
+interface BalloonProps {
+  readonly x: number;
+  readonly y: number;
+  readonly scale: number;
+}
+
+const DISTANT_BALLOONS = [
+  { x: 112, y: 160, scale: 0.8 },
+  { x: 52, y: 204, scale: 0.4 },
+];
+const BANNER_BALLOONS = [{ x: 290, y: 182, scale: 1.35 }, ...DISTANT_BALLOONS];
+/** In descending size; the first that fits is drawn. */
+const NEAR_BALLOONS = [
+  { x: 282, y: 108, scale: 2.3 },
+  { x: 290, y: 182, scale: 1.35 },
+  { x: 300, y: 206, scale: 0.7 },
+];
+
+/** Returns the balloons whose crowns lie below `topY`, the cropped edge in view box units. */
+function listUncroppedBalloons(topY: number): BalloonProps[] {
+  const isUncropped = ({ y, scale }: BalloonProps) => y - CROWN_OFFSET * scale > topY;
+  return [
+    ...NEAR_BALLOONS.filter(isUncropped).slice(0, 1),
+    ...DISTANT_BALLOONS.filter(isUncropped),
+  ];
+}
+
+function Balloon({ x, y, scale }: BalloonProps) {
   return (
-    <G transform={transform}>
+    <G transform={`translate(${x} ${y}) scale(${scale})`}>
       <Path d={ENVELOPE_PATH} fill={fixedColors.haze} />
       <Path d={ENVELOPE_PATH} fill={fixedColors.fabric} transform="scale(0.72 1)" />
       <Path d={ENVELOPE_PATH} fill={fixedColors.dawn} transform="scale(0.3 1)" />
@@ -31,8 +64,16 @@ function Balloon({ transform }: { readonly transform: string }) {
 
 /** Balloons over hills at sunrise. Fills its parent, cropped from the top; a banner is wide and low. */
 export function DawnIllustration({ isBanner = false }: { readonly isBanner?: boolean }) {
+  const [topY, setTopY] = useState(VIEW_BOX_BOTTOM);
+  const balloons = isBanner ? BANNER_BALLOONS : listUncroppedBalloons(topY);
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View
+      aria-hidden
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setTopY(VIEW_BOX_BOTTOM - (layout.height * VIEW_BOX_WIDTH) / layout.width)
+      }
+    >
       <Svg
         width="100%"
         height="100%"
@@ -53,11 +94,9 @@ export function DawnIllustration({ isBanner = false }: { readonly isBanner?: boo
         {RIDGE_PATHS.map((path, index) => (
           <Path key={path} d={path} fill={RIDGE_COLORS[index]} />
         ))}
-        <Balloon
-          transform={isBanner ? 'translate(290 182) scale(1.35)' : 'translate(282 108) scale(2.3)'}
-        />
-        <Balloon transform="translate(112 160) scale(0.8)" />
-        <Balloon transform="translate(52 204) scale(0.4)" />
+        {balloons.map((balloon) => (
+          <Balloon key={balloon.x} {...balloon} />
+        ))}
       </Svg>
     </View>
   );

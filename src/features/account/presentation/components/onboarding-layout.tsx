@@ -43,10 +43,12 @@ export function OnboardingLayout({
         <DawnIllustration />
         {tagline && skyHeight >= insets.top + MIN_BRANDED_SKY_HEIGHT && (
           <Column gap="xs" style={[styles.brand, { top: insets.top + spacing.xxl }]}>
-            <AppText variant="display" style={styles.brandText}>
+            <AppText variant="display" allowFontScaling={false} style={styles.brandText}>
               {t('common.appName')}
             </AppText>
-            <AppText style={styles.brandText}>{tagline}</AppText>
+            <AppText allowFontScaling={false} style={styles.brandText}>
+              {tagline}
+            </AppText>
           </Column>
         )}
       </View>
@@ -56,14 +58,14 @@ export function OnboardingLayout({
           contentContainerStyle={[styles.column, styles.content]}
         >
           <Column gap="xs">
-            <AppText role="heading" variant="title">
+            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.2}>
               {title}
             </AppText>
             <AppText color="secondary">{message}</AppText>
           </Column>
           {children}
         </ScrollView>
-        <Column gap="xs" style={styles.column}>
+        <Column gap="xs" style={[styles.column, styles.footer]}>
           {footer}
         </Column>
       </View>
@@ -90,5 +92,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'center',
     paddingHorizontal: spacing.xl,
   },
-  content: { gap: spacing.lg, paddingTop: spacing.xxl, paddingBottom: spacing.lg },
+  content: { gap: spacing.lg, paddingTop: spacing.xxl, paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.sm },
 }));

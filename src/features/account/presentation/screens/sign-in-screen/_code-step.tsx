@@ -1,11 +1,14 @@
 import { useState } from 'react';
 
+import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { CodeField } from '@/core/components/code-field';
 import { ErrorNotice } from '@/core/components/error-notice';
+import { Column } from '@/core/components/layout';
 import { useNowMs } from '@/core/context/use-now-ms';
 import { useAsyncAction } from '@/core/errors/use-async-action';
 import { t } from '@/core/i18n/translate';
+import { sizes } from '@/core/theme/tokens';
 import { useToast } from '@/core/toast/toast-context';
 import { SECOND_MS } from '@/core/units/time-format';
 
@@ -78,16 +81,20 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
         autoComplete="one-time-code"
       />
       <ErrorNotice error={isCodeWrong ? null : error} />
-      <Button
-        label={
-          resendInS > 0
-            ? t('account.code.resendIn', { seconds: resendInS })
-            : t('account.code.resend')
-        }
-        variant="secondary"
-        disabled={resendInS > 0}
-        onPress={resend}
-      />
+      {resendInS > 0 ? (
+        <Column justify="center" style={{ minHeight: sizes.control }}>
+          <AppText color="secondary" align="center">
+            {t('account.code.resendIn', { seconds: resendInS })}
+          </AppText>
+        </Column>
+      ) : (
+        <Button
+          label={t('account.code.resend')}
+          variant="secondary"
+          disabled={isBusy}
+          onPress={resend}
+        />
+      )}
     </OnboardingLayout>
   );
 }

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Column, Row } from '@/core/components/layout';
+import { useIsLargeText } from '@/core/components/use-is-large-text';
 import { t } from '@/core/i18n/translate';
 import { createThemedStyles } from '@/core/theme/theme';
 import { fixedColors, radii, spacing } from '@/core/theme/tokens';
@@ -19,6 +20,7 @@ const MIN_LABEL_PERCENT = 45;
 export function MassBar({ load }: { readonly load: Load | null }) {
   const styles = useStyles();
   const format = useFormatter();
+  const legendItemWidth = useIsLargeText() ? '100%' : '50%';
   const getPercent = (massKg: number) => (load ? getBarPercent(load, massKg) : 0);
   const limitPercent = getPercent(load?.bindingLimit.massKg ?? 0);
   const limitLabel = load
@@ -61,7 +63,7 @@ export function MassBar({ load }: { readonly load: Load | null }) {
       </View>
       <Row wrap style={styles.legend}>
         {MASS_PARTS.map((part) => (
-          <Row key={part} gap="sm" style={styles.legendItem}>
+          <Row key={part} gap="sm" style={[styles.legendItem, { width: legendItemWidth }]}>
             <View style={[styles.dot, { backgroundColor: MASS_PART_COLORS[part] }]} />
             <Row grow wrap justify="space-between">
               <AppText variant="footnote" color="secondary">
@@ -81,7 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     height: BAR_HEIGHT,
     overflow: 'hidden',
     borderRadius: radii.button,
-    backgroundColor: colors.divider,
+    backgroundColor: colors.fill,
   },
   segment: { borderRightWidth: spacing.hairline, borderRightColor: colors.surface },
   excess: { position: 'absolute', top: 0, bottom: 0, backgroundColor: fixedColors.warningFill },
@@ -94,6 +96,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.text,
   },
   legend: { marginTop: spacing.xs, marginHorizontal: -spacing.sm, rowGap: spacing.xs },
-  legendItem: { width: '50%', paddingHorizontal: spacing.sm },
+  legendItem: { paddingHorizontal: spacing.sm },
   dot: { width: DOT_DIAMETER, height: DOT_DIAMETER, borderRadius: radii.round },
 }));

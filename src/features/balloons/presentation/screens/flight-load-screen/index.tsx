@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import Scale from 'lucide-react-native/icons/scale';
 
+import { AppText } from '@/core/components/app-text';
 import { navigateBack } from '@/core/components/back-button';
 import { FallbackScreen } from '@/core/components/fallback-screens';
 import { Screen } from '@/core/components/screen';
@@ -14,7 +15,13 @@ import { LoadSummary } from '../../components/load/load-summary';
 import { LoadVerdict } from '../../components/load/load-verdict';
 import { ShareSheetButton } from '../../components/load/share-sheet-button';
 import { SheetTable } from '../../components/load/sheet-table';
-import { describeSheet, listInputLines, listLiftLines, listMassLines } from '../../describe-load';
+import {
+  describeBalloon,
+  describeCalculationTime,
+  listInputLines,
+  listLiftLines,
+  listMassLines,
+} from '../../describe-load';
 
 /** The sheet that was saved with the flight that the route's `id` names. */
 export function FlightLoadScreen() {
@@ -36,10 +43,11 @@ export function FlightLoadScreen() {
   return (
     <Screen
       title={t('balloons.load.sheet')}
-      subtitle={describeSheet(sheet)}
+      subtitle={describeCalculationTime(sheet)}
       actions={<ShareSheetButton sheet={sheet} />}
     >
       <Card>
+        <AppText variant="headline">{describeBalloon(sheet)}</AppText>
         <LoadVerdict load={load} />
       </Card>
       <LoadSummary lift={load.lift} load={load} />

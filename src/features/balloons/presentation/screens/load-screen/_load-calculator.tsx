@@ -6,6 +6,7 @@ import { Screen } from '@/core/components/screen';
 import { RowGroup } from '@/core/components/section';
 import { UnsavedChangesGuard } from '@/core/forms/unsaved-changes-guard';
 import { t } from '@/core/i18n/translate';
+import { spacing } from '@/core/theme/tokens';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
 
 import { computeLoad } from '../../../domain/load/load';
@@ -48,7 +49,11 @@ export function LoadCalculator({ profile, onChangeBalloon }: LoadCalculatorProps
           <Column grow>
             <LoadVerdict load={load} />
           </Column>
-          <Button label={t('common.save')} onPress={save} />
+          <Button
+            label={t('common.save')}
+            onPress={save}
+            style={{ paddingHorizontal: spacing.xl }}
+          />
         </Row>
       }
     >
