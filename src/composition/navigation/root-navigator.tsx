@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useStore } from 'zustand';
 
-import { DialogOverlayContext } from '@/core/components/dialog';
 import { FallbackScreen } from '@/core/components/fallback-screens';
 import { t } from '@/core/i18n/translate';
 import { useTheme } from '@/core/theme/theme';
@@ -14,7 +13,7 @@ import { SettingsThemeProvider } from '@/features/settings/presentation/settings
 
 import { AccountProviders } from '../account-providers';
 import { useDependencies } from '../dependencies-context';
-import { InFlightWarnings, WarningOverlay } from './warning-overlay';
+import { WarningOverlay } from './warning-overlay';
 
 /** Sign-in and onboarding stand in front of the routes, so an invite link opens after them. */
 export function RootNavigator() {
@@ -45,10 +44,9 @@ export function RootNavigator() {
       <AccountProviders key={accountState.account.userId} account={accountState.account}>
         <SettingsThemeProvider>
           <OnboardingGate>
-            <DialogOverlayContext value={<InFlightWarnings />}>
+            <WarningOverlay>
               <RouteStack />
-            </DialogOverlayContext>
-            <WarningOverlay />
+            </WarningOverlay>
           </OnboardingGate>
           <ToastHost />
         </SettingsThemeProvider>

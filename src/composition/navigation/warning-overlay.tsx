@@ -1,40 +1,57 @@
 import { usePathname } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DialogOverlayContext } from '@/core/components/dialog';
+import { createThemedStyles } from '@/core/theme/theme';
 import { sizes, spacing } from '@/core/theme/tokens';
 import { useRecording } from '@/features/recording/presentation/recording-context';
 import { WarningBanner } from '@/features/warnings/presentation/components/warning-banner';
 
 const MAP_PATH = '/';
 
-/** Shows warnings in flight over every screen but the map, which has them under its instruments. */
-export function WarningOverlay() {
+/**
+ * Shows warnings in flight over every dialog, and above every screen but the map, which has them
+ * under its instruments. The screen moves down, so that its header stays usable.
+ */
+export function WarningOverlay({ children }: { readonly children: ReactNode }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const isMapShown = usePathname() === MAP_PATH;
-  return isMapShown ? null : <InFlightWarnings />;
+  const hasWarning = useRecording(
+    ({ state, warnings }) => state.phase === 'airborne' && warnings.length > 0
+  );
+  const showsBanner = hasWarning && !isMapShown;
+  const screenInsets = useMemo(
+    () => (showsBanner ? { ...insets, top: 0 } : insets),
+    [showsBanner, insets]
+  );
+  const banner = <ActiveBanner top={insets.top + spacing.sm} />;
+
+  return (
+    <View style={styles.frame}>
+      {showsBanner && banner}
+      <DialogOverlayContext value={hasWarning && <View style={styles.floating}>{banner}</View>}>
+        <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      </DialogOverlayContext>
+    </View>
+  );
 }
 
-export function InFlightWarnings() {
-  const isAirborne = useRecording(({ state }) => state.phase === 'airborne');
-  return isAirborne ? <FloatingBanner /> : null;
-}
-
-function FloatingBanner() {
-  const top = useSafeAreaInsets().top + spacing.sm;
+function ActiveBanner({ top }: { readonly top: number }) {
+  const styles = useStyles();
   const warnings = useRecording((recording) => recording.warnings);
   const acknowledge = useRecording((recording) => recording.acknowledgeWarning);
   return (
-    <View testID="warning-overlay" style={[styles.overlay, { top }]}>
+    <View testID="warning-overlay" style={[styles.banner, { marginTop: top }]}>
       <WarningBanner warnings={warnings} onAcknowledge={acknowledge} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    maxWidth: sizes.panelMaxWidth,
-  },
-});
+const useStyles = createThemedStyles((colors) => ({
+  frame: { flex: 1, backgroundColor: colors.background },
+  floating: { position: 'absolute', top: 0, left: 0, right: 0 },
+  banner: { marginHorizontal: spacing.gutter, maxWidth: sizes.panelMaxWidth },
+}));
