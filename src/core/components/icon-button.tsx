@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/core/theme/theme';
@@ -5,6 +6,11 @@ import { radii, sizes } from '@/core/theme/tokens';
 
 import type { IconComponent } from './icon';
 import { Touchable } from './touchable';
+
+const ICON_SIZES = { ground: sizes.icon, flight: sizes.iconFlight };
+
+/** `flight` makes the icon buttons below it large enough for a glove. */
+export const IconButtonSizeContext = createContext<keyof typeof ICON_SIZES>('ground');
 
 interface IconButtonProps {
   readonly icon: IconComponent;
@@ -24,6 +30,7 @@ export function IconButton({
   disabled,
 }: IconButtonProps) {
   const { colors } = useTheme();
+  const size = use(IconButtonSizeContext);
   const fill = {
     neutral: { backgroundColor: colors.fill },
     primary: { backgroundColor: colors.accent },
@@ -34,9 +41,9 @@ export function IconButton({
       aria-label={label}
       onPress={onPress}
       disabled={disabled}
-      style={[styles.button, fill]}
+      style={[styles.button, size === 'flight' && styles.flight, fill]}
     >
-      <Icon color={variant === 'primary' ? colors.onAccent : colors.text} size={sizes.icon} />
+      <Icon color={variant === 'primary' ? colors.onAccent : colors.text} size={ICON_SIZES[size]} />
     </Touchable>
   );
 }
@@ -49,4 +56,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  flight: { width: sizes.flightTarget, height: sizes.flightTarget },
 });

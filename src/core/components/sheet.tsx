@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useCallback, useMemo } from 'react';
+import { type ReactNode, use, useCallback, useMemo } from 'react';
 import { BackHandler, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +13,7 @@ import { createThemedStyles } from '@/core/theme/theme';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 
 import { AppText } from './app-text';
-import { IconButton } from './icon-button';
+import { IconButton, IconButtonSizeContext } from './icon-button';
 import { Column, Row } from './layout';
 
 const DEFAULT_DETENTS = [0.3, 0.6, 1];
@@ -55,6 +55,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const isInFlight = use(IconButtonSizeContext) === 'flight';
   const snapPoints = useMemo(() => detents.map((fraction) => `${fraction * 100}%`), [detents]);
   useAndroidBackButton(onClose);
 
@@ -74,6 +75,7 @@ export function Sheet({
       animationConfigs={SPRING}
       accessible={false}
       backgroundComponent={SheetBackground}
+      handleStyle={isInFlight && styles.flightHandle}
       handleIndicatorStyle={styles.handle}
       style={width >= sizes.wideBreakpoint && dockedMargins}
     >
@@ -89,7 +91,7 @@ export function Sheet({
             </AppText>
           ) : null}
         </Column>
-        <Row gap="sm">
+        <Row gap={isInFlight ? 'md' : 'sm'}>
           {actions}
           {onClose && <IconButton icon={X} label={t('common.close')} onPress={onClose} />}
         </Row>
@@ -134,6 +136,7 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: `0px 0px 0px 1px ${colors.divider}, ${colors.shadow}`,
   },
   handle: { width: 36, height: 5, backgroundColor: colors.outline },
+  flightHandle: { paddingBottom: spacing.xxs },
   header: {
     minHeight: sizes.control,
     paddingLeft: spacing.xl,

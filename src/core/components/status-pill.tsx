@@ -41,6 +41,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.round,
+    borderWidth: sizes.instrumentBorder,
+    borderColor: colors.instrumentBorder,
     backgroundColor: colors.surface,
     boxShadow: colors.shadow,
   },

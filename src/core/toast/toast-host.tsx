@@ -15,11 +15,11 @@ import { useToastStore } from './toast-context';
 
 const DISPLAY_MS = 5000;
 const DISPLAY_WITH_ACTION_MS = 10_000;
-/** Above the tab bar and the map's controls, and far from altitude and vertical speed. */
-const BOTTOM_OFFSET = sizes.tabBar + sizes.flightTarget + 2 * spacing.gutter;
+/** Above the tab bar and a screen's main action. */
+const DEFAULT_BOTTOM_OFFSET = sizes.tabBar + sizes.flightTarget + 2 * spacing.gutter;
 
 export function ToastHost() {
-  const { toast, dismiss } = useStore(useToastStore());
+  const { toast, bottomOffset, dismiss } = useStore(useToastStore());
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
@@ -34,7 +34,9 @@ export function ToastHost() {
   const { action } = toast;
   const Icon = toast.tone === 'danger' ? TriangleAlert : CircleCheck;
   return (
-    <View style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View
+      style={[styles.position, { bottom: insets.bottom + (bottomOffset ?? DEFAULT_BOTTOM_OFFSET) }]}
+    >
       <InstrumentPanel style={styles.card}>
         <Pressable role="status" onPress={dismiss} style={styles.message}>
           <Icon color={colors[toast.tone]} size={sizes.iconLarge} />
@@ -45,6 +47,7 @@ export function ToastHost() {
         {action && (
           <Button
             label={action.label}
+            size="flight"
             variant="secondary"
             onPress={() => {
               dismiss();
@@ -70,14 +73,14 @@ const styles = StyleSheet.create({
     maxWidth: sizes.panelMaxWidth,
     flexDirection: 'row',
     alignItems: 'center',
-    padding: spacing.sm,
+    padding: spacing.xs,
   },
   message: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.sm,
+    padding: spacing.md,
   },
   text: { flex: 1 },
 });

@@ -12,6 +12,8 @@ export interface Toast {
 /** One brief message at a time, for the outcome of an action. Flight warnings never use it. */
 export interface ToastStore {
   readonly toast: Toast | null;
+  /** Set by a screen whose controls the default position would cover. */
+  readonly bottomOffset: number | null;
   readonly showSuccess: (message: string, action?: Toast['action']) => void;
   readonly showFailure: (cause: AppError | string) => void;
   readonly dismiss: () => void;
@@ -20,6 +22,7 @@ export interface ToastStore {
 export function createToastStore(): StoreApi<ToastStore> {
   return createStore<ToastStore>()((set) => ({
     toast: null,
+    bottomOffset: null,
     showSuccess: (message, action) => set({ toast: { tone: 'success', message, action } }),
     showFailure: (cause) =>
       set({

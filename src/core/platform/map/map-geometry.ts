@@ -20,7 +20,7 @@ export interface MapFrame {
   readonly insets: MapInsets;
 }
 
-function getUncoveredSize({ width, height, insets }: MapFrame) {
+export function getUncoveredSize({ width, height, insets }: MapFrame) {
   return { width: width - insets.left - insets.right, height: height - insets.top - insets.bottom };
 }
 
@@ -43,6 +43,22 @@ export function computeFittingCamera(points: readonly LatLon[], frame: MapFrame)
     center: { lat, lon: normalizeLongitude(box.west + spanX * 180) },
     zoom: clamp(Math.log2(worldSize / TILE_SIZE), MIN_ZOOM, MAX_FIT_ZOOM),
   };
+}
+
+/** Returns the centre that shows `position` at `offset` points from the middle of `insets`. */
+export function computeOffsetCenter(
+  position: LatLon,
+  zoom: number,
+  insets: MapInsets,
+  offset = { x: 0, y: 0 }
+): LatLon {
+  const { x, y } = projectToTileSpace(position, zoom);
+  const { lat, lon } = unprojectFromTileSpace({
+    z: zoom,
+    x: x - (offset.x + (insets.left - insets.right) / 2) / TILE_SIZE,
+    y: y - (offset.y + (insets.top - insets.bottom) / 2) / TILE_SIZE,
+  });
+  return { lat, lon: normalizeLongitude(lon) };
 }
 
 /** The bounds cover the whole map, including what shows through or between the panels. */

@@ -52,6 +52,9 @@ export interface MapMarker {
   readonly rotationDeg?: number;
   /** Shown under the symbol; may hold a line break. */
   readonly label?: string;
+  readonly isLabelAbove?: boolean;
+  /** Decides whose label stays where several overlap. A `low` marker gives up its symbol too. */
+  readonly priority?: 'low' | 'normal' | 'high';
   readonly accessibilityLabel?: string;
   readonly opacity?: number;
   readonly onPress?: () => void;

@@ -25,7 +25,8 @@ export interface MapInsets {
 /** A command given before the map is ready runs once it is. */
 export interface MapHandle {
   moveCamera(camera: Partial<MapCamera>): void;
-  fitPoints(points: readonly LatLon[]): void;
+  /** `innerInsets` are further edges to keep free, inside the map's own insets. */
+  fitPoints(points: readonly LatLon[], innerInsets?: MapInsets): void;
 }
 
 export interface MapViewProps {

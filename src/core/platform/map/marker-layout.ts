@@ -17,7 +17,8 @@ export interface MarkerLayout {
   readonly labelLines: readonly string[];
 }
 
-export function computeMarkerLayout({ symbol, label, onPress }: MapMarker): MarkerLayout {
+export function computeMarkerLayout(marker: MapMarker): MarkerLayout {
+  const { symbol, label, isLabelAbove, onPress } = marker;
   const labelLines = label ? label.split('\n') : [];
   const labelHeight = labelLines.length * LABEL_LINE_HEIGHT;
   const labelWidth = Math.max(
@@ -32,11 +33,8 @@ export function computeMarkerLayout({ symbol, label, onPress }: MapMarker): Mark
   const anchorTop = boxSize / 2;
   const labelTop = anchorTop + (symbol.kind === 'label' ? -labelHeight : symbolSize) / 2;
 
-  return {
-    width: Math.max(boxSize, labelWidth),
-    height: Math.max(boxSize, labelTop + labelHeight),
-    anchorTop,
-    labelTop,
-    labelLines,
-  };
+  const height = Math.max(boxSize, labelTop + labelHeight);
+  const layout = { width: Math.max(boxSize, labelWidth), height, anchorTop, labelTop, labelLines };
+  if (!isLabelAbove) return layout;
+  return { ...layout, anchorTop: height - anchorTop, labelTop: height - labelTop - labelHeight };
 }

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Text as SvgText, type TextProps } from 'react-native-svg';
 
+import { useTheme } from '@/core/theme/theme';
+
 import type { MapMarker, MapSymbol } from './map-scene';
 import {
   computeMarkerLayout,
@@ -9,10 +11,10 @@ import {
   type MarkerLayout,
 } from './marker-layout';
 
-/** Markers lie on map tiles, so their colours do not follow the theme. */
 const RIM_COLOR = '#FFFFFF';
-const LABEL_COLOR = '#14161A';
-const HALO_WIDTH = 1.5;
+const LIGHT_MAP_LABEL = { ink: '#14161A', halo: '#FFFFFF' };
+const DIMMED_MAP_LABEL = { ink: '#FFFFFF', halo: '#0B1220' };
+const HALO_WIDTH = 2;
 const DISC_ICON_RATIO = 0.56;
 
 type VisibleSymbol = Exclude<MapSymbol, { kind: 'label' }>;
@@ -40,6 +42,7 @@ function SymbolShape({ symbol }: { readonly symbol: VisibleSymbol }) {
 
 function MarkerLabel({ layout }: { readonly layout: MarkerLayout }) {
   const { width, labelTop, labelLines } = layout;
+  const { ink, halo } = useTheme().isDark ? DIMMED_MAP_LABEL : LIGHT_MAP_LABEL;
 
   function renderLines(paint: TextProps) {
     return labelLines.map((line, index) => (
@@ -60,8 +63,8 @@ function MarkerLabel({ layout }: { readonly layout: MarkerLayout }) {
   return (
     <View style={[styles.part, { top: labelTop }]}>
       <Svg width={width} height={labelLines.length * LABEL_LINE_HEIGHT}>
-        {renderLines({ stroke: RIM_COLOR, strokeWidth: 2 * HALO_WIDTH, strokeLinejoin: 'round' })}
-        {renderLines({ fill: LABEL_COLOR })}
+        {renderLines({ stroke: halo, strokeWidth: 2 * HALO_WIDTH, strokeLinejoin: 'round' })}
+        {renderLines({ fill: ink })}
       </Svg>
     </View>
   );

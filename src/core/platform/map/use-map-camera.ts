@@ -1,7 +1,13 @@
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import { computeFittingCamera, computeViewport, type MapFrame } from './map-geometry';
+import {
+  computeFittingCamera,
+  computeOffsetCenter,
+  computeViewport,
+  getUncoveredSize,
+  type MapFrame,
+} from './map-geometry';
 import type { MapCamera, MapInsets, MapViewProps } from './map-view';
 
 export const CAMERA_ANIMATION_MS = 500;
@@ -56,11 +62,14 @@ export function useMapCamera(
     ref,
     () => ({
       moveCamera: (camera) => latestRunCommand.current(() => camera, CAMERA_ANIMATION_MS),
-      fitPoints: (points) =>
-        latestRunCommand.current(
-          (readyFrame) => computeFittingCamera(points, readyFrame),
-          CAMERA_ANIMATION_MS
-        ),
+      fitPoints: (points, innerInsets = NO_INSETS) =>
+        latestRunCommand.current((readyFrame) => {
+          const innerFrame = { ...getUncoveredSize(readyFrame), insets: innerInsets };
+          const camera = computeFittingCamera(points, innerFrame);
+          if (!camera) return null;
+          const { center, zoom } = camera;
+          return { center: computeOffsetCenter(center, zoom, innerInsets), zoom };
+        }, CAMERA_ANIMATION_MS),
     }),
     []
   );

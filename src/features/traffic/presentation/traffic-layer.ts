@@ -61,6 +61,7 @@ function createMarker(
       height,
       age,
     }),
+    priority: isFaded ? 'normal' : 'high',
     opacity: isFaded ? FADED_OPACITY : 1,
     onPress,
   };

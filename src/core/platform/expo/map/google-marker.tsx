@@ -1,6 +1,8 @@
 import { memo, useEffect, useState } from 'react';
 import { Marker } from 'react-native-maps';
 
+import { useTheme } from '@/core/theme/theme';
+
 import type { MapMarker } from '../../map/map-scene';
 import { computeMarkerLayout } from '../../map/marker-layout';
 import { MarkerView } from '../../map/marker-view';
@@ -13,10 +15,14 @@ const CAPTURE_DURATION_MS = 300;
  * The map shows a marker as a bitmap of its view, and redraws that on every frame while it tracks
  * changes. Returns true only for a moment after the view changes; moving it needs no redraw.
  */
-function useIsCapturing({ symbol, label, rotationDeg = 0, onPress }: MapMarker): boolean {
+function useIsCapturing(marker: MapMarker): boolean {
+  const { symbol, label, isLabelAbove, rotationDeg = 0, onPress } = marker;
+  const { isDark } = useTheme();
   const appearance = JSON.stringify([
     { ...symbol, icon: 'icon' in symbol && (symbol.icon.displayName ?? symbol.icon.name) },
     label,
+    isLabelAbove,
+    isDark,
     Math.round(rotationDeg),
     onPress !== undefined,
   ]);

@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { usePlatform } from '@/core/context/platform-context';
+import { createLayerDeclutterer } from '@/core/platform/map/declutter-layers';
 import type { MapLayer } from '@/core/platform/map/map-scene';
-import type { MapViewProps } from '@/core/platform/map/map-view';
+import type { MapViewport, MapViewProps } from '@/core/platform/map/map-view';
 import { createThemedStyles, useTheme } from '@/core/theme/theme';
 import { radii, spacing } from '@/core/theme/tokens';
 import { useTileSources } from '@/features/offline/presentation/use-tile-sources';
@@ -19,16 +20,28 @@ export function BaseMap({ layers, ...mapProps }: BaseMapProps) {
   const styles = useStyles();
   const { isDark } = useTheme();
   const { tileSources, attribution } = useTileSources();
+  const [zoom, setZoom] = useState(mapProps.initialCamera.zoom);
+  const [declutterLayers] = useState(createLayerDeclutterer);
   const scene = useMemo(
-    () => ({ tileSources, layers, dimmed: isDark }),
-    [tileSources, layers, isDark]
+    () => ({ tileSources, layers: declutterLayers(layers, zoom), dimmed: isDark }),
+    [tileSources, declutterLayers, layers, zoom, isDark]
   );
+
+  function handleViewportChange(viewport: MapViewport): void {
+    setZoom(viewport.zoom);
+    mapProps.onViewportChange?.(viewport);
+  }
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <MapView {...mapProps} scene={scene} />
+      <MapView {...mapProps} scene={scene} onViewportChange={handleViewportChange} />
       {attribution !== '' && (
-        <View style={[styles.attribution, { bottom: (mapProps.insets?.bottom ?? 0) + spacing.xs }]}>
+        <View
+          style={[
+            styles.attribution,
+            { bottom: (mapProps.insets?.bottom ?? 0) + spacing.hairline },
+          ]}
+        >
           <AppText
             variant="caption"
             color="secondary"
@@ -48,7 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
   attribution: {
     position: 'absolute',
     alignSelf: 'center',
-    maxWidth: '50%',
+    maxWidth: '92%',
     pointerEvents: 'none',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.button,

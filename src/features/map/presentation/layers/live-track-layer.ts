@@ -1,4 +1,5 @@
 import type { MapLayer, MapLine } from '@/core/platform/map/map-scene';
+import { OUTLINE_EXTRA_WIDTH } from '@/core/platform/map/map-style';
 import type { TrackPoint } from '@/features/flight/domain/track-point';
 import {
   createTrackLine,
@@ -20,6 +21,16 @@ function widenScale(scale: TrackScale, points: readonly TrackPoint[]): TrackScal
     max = Math.max(max, Math.ceil(value / step) * step);
   }
   return min === scale.min && max === scale.max ? scale : { ...scale, min, max };
+}
+
+/** Splits off a line's outline, so that it can lie under another layer's lines. */
+function splitOutline({ outlineColor, ...line }: MapLine): { line: MapLine; outline: MapLine } {
+  const { id, points, stroke } = line;
+  const color = outlineColor ?? stroke.color;
+  return {
+    line,
+    outline: { id, points, stroke: { color, width: stroke.width + OUTLINE_EXTRA_WIDTH } },
+  };
 }
 
 /** Returns a function that builds the track's layers. For most fixes it rebuilds only the tail. */
@@ -45,7 +56,12 @@ export function createLiveTrackLayerBuilder(quantity: TrackScale['quantity']) {
     if (history?.chunks !== chunks || history.scale !== scale) {
       history = { chunks, scale, layer: { id: 'track', lines: chunks.map(getChunkLine) } };
     }
-    const tailLines = tail.length > 1 ? [createTrackLine('tail', tail, scale)] : [];
-    return [history.layer, { id: 'track-tail', lines: tailLines }];
+    const tailParts = tail.length > 1 ? [splitOutline(createTrackLine('tail', tail, scale))] : [];
+    // Above the history, the round end of the tail's outline would show as a seam.
+    return [
+      { id: 'track-tail-outline', lines: tailParts.map(({ outline }) => outline) },
+      history.layer,
+      { id: 'track-tail', lines: tailParts.map(({ line }) => line) },
+    ];
   };
 }

@@ -8,18 +8,25 @@ import { useFormatter } from '@/features/settings/presentation/settings-context'
 import type { Steering } from '../../domain/compute-steering';
 import { describeDatum, formatRowHeight, getRowColor } from '../describe-steering';
 
-const BAR_HEIGHT = 45;
+const MAX_BAR_HEIGHT = 54;
+/** The three labels, the padding and the border. */
+const FRAME_HEIGHT = 64;
 const LABEL = { variant: 'caption', maxFontSizeMultiplier: 1.1 } as const;
 
+interface EnvelopeLegendProps {
+  readonly steering: Steering;
+  readonly maxHeight: number;
+}
+
 /** The heights at the ends of the drift envelope's ramp, narrow enough to stand on the map. */
-export function EnvelopeLegend({ steering }: { readonly steering: Steering }) {
+export function EnvelopeLegend({ steering, maxHeight }: EnvelopeLegendProps) {
   const format = useFormatter();
   const rows = [...steering.rows].reverse();
   const [highest, lowest] = [rows[0]!, rows.at(-1)!];
   return (
     <InstrumentPanel style={styles.panel}>
       <AppText {...LABEL}>{formatRowHeight(highest, format).value}</AppText>
-      <View style={styles.bar}>
+      <View style={[styles.bar, { height: Math.min(MAX_BAR_HEIGHT, maxHeight - FRAME_HEIGHT) }]}>
         {rows.map((row, index) => (
           <View key={index} style={{ flex: 1, backgroundColor: getRowColor(steering, row) }} />
         ))}
@@ -36,7 +43,6 @@ const styles = StyleSheet.create({
   panel: { alignItems: 'center', padding: spacing.xs, borderRadius: radii.control },
   bar: {
     width: sizes.progressBar,
-    height: BAR_HEIGHT,
     marginVertical: spacing.xxs,
     overflow: 'hidden',
     borderRadius: radii.round,

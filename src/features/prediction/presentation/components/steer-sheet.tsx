@@ -2,12 +2,12 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Wind from 'lucide-react-native/icons/wind';
-import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/core/components/icon-button';
 import { Notice } from '@/core/components/notice';
 import { Section } from '@/core/components/section';
 import { Sheet } from '@/core/components/sheet';
+import { useIsShortScreen } from '@/core/components/use-is-short-screen';
 import { t } from '@/core/i18n/translate';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 import type { Waypoint } from '@/features/waypoints/domain/waypoint';
@@ -20,8 +20,7 @@ import { WindLadder } from './ladder/wind-ladder';
 
 const DETENTS = [0.55, 1];
 /** On a short screen the rows are lower, so that the whole ladder shows without scrolling. */
-const ROW_HEIGHT = { short: 27, tall: 32 };
-const MIN_TALL_SCREEN_HEIGHT = 760;
+const ROW_HEIGHT = { short: 26, tall: 32 };
 
 interface SteerSheetProps {
   readonly topInset: number;
@@ -32,7 +31,7 @@ interface SteerSheetProps {
 
 function LadderSection() {
   const steering = useSteering();
-  const isTall = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+  const isShort = useIsShortScreen();
   if (!steering?.rows.some(({ wind }) => wind !== null)) {
     const reason = steering ? 'noWind' : 'noPosition';
     return (
@@ -45,7 +44,7 @@ function LadderSection() {
   }
   return (
     <Section footnote={t(`prediction.ladder.explanation.${steering.reference}`)}>
-      <WindLadder steering={steering} rowHeight={isTall ? ROW_HEIGHT.tall : ROW_HEIGHT.short} />
+      <WindLadder steering={steering} rowHeight={isShort ? ROW_HEIGHT.short : ROW_HEIGHT.tall} />
     </Section>
   );
 }

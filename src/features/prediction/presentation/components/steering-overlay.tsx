@@ -1,6 +1,3 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
 import { useSetting } from '@/features/settings/presentation/settings-context';
@@ -9,33 +6,32 @@ import { useSteering } from '../prediction-context';
 import { EnvelopeLegend } from './envelope-legend';
 import { PinnedLadder } from './ladder/pinned-ladder';
 
-/**
- * Takes the remaining height of a column over the map, and shows the pinned ladder at its left
- * edge, or else the drift envelope's legend. The ladder has the same colours, so one is enough.
- */
-export function SteeringOverlay({ onPress }: { readonly onPress: () => void }) {
+/** Holds three rows of the ladder, or the legend with its shortest bar. */
+const MIN_HEIGHT = 84;
+
+interface SteeringOverlayProps {
+  readonly maxHeight: number;
+  readonly onPress: () => void;
+}
+
+/** The pinned ladder, or else the drift envelope's legend. They share their colours. */
+export function SteeringOverlay({ maxHeight, onPress }: SteeringOverlayProps) {
   const steering = useSteering();
   const [isPinned] = useSetting('pinWindLadder');
   const [showsEnvelope] = useSetting('showDriftEnvelope');
-  const [height, setHeight] = useState(0);
-  const hasWind = steering?.rows.some(({ wind }) => wind !== null) ?? false;
+  if (maxHeight < MIN_HEIGHT || !steering?.rows.some(({ wind }) => wind !== null)) return null;
 
+  if (isPinned) {
+    return (
+      <Touchable aria-label={t('prediction.ladder.pinned')} onPress={onPress}>
+        <PinnedLadder steering={steering} maxHeight={maxHeight} />
+      </Touchable>
+    );
+  }
+  if (!steering.envelope || !showsEnvelope) return null;
   return (
-    <View style={styles.area} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      {steering && hasWind && isPinned && (
-        <Touchable aria-label={t('prediction.ladder.pinned')} onPress={onPress}>
-          <PinnedLadder steering={steering} maxHeight={height} />
-        </Touchable>
-      )}
-      {steering?.envelope && hasWind && showsEnvelope && !isPinned && (
-        <Touchable aria-label={t('prediction.envelope.legend')} onPress={onPress}>
-          <EnvelopeLegend steering={steering} />
-        </Touchable>
-      )}
-    </View>
+    <Touchable aria-label={t('prediction.envelope.legend')} onPress={onPress}>
+      <EnvelopeLegend steering={steering} maxHeight={maxHeight} />
+    </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  area: { flex: 1, minHeight: 0, alignItems: 'flex-start', pointerEvents: 'box-none' },
-});

@@ -9,5 +9,6 @@ export function createTickMarker(
   color: string,
   label?: string
 ): MapMarker {
-  return { id, position: { lat, lon }, symbol: { kind: 'dot', color, size: TICK_SIZE }, label };
+  const symbol = { kind: 'dot', color, size: TICK_SIZE } as const;
+  return { id, position: { lat, lon }, symbol, label, priority: 'low' };
 }

@@ -11,7 +11,8 @@ import { useLocation, useRecording } from '../recording-context';
 
 const phaseIcons = { armed: CircleDot, airborne: BalloonIcon, landed: CircleCheck };
 
-export function RecordingPills() {
+/** `hidesAirborne` frees room on a crowded map, where the Stop button says as much. */
+export function RecordingPills({ hidesAirborne }: { readonly hidesAirborne: boolean }) {
   const state = useRecording((recording) => recording.state);
   const hasFix = useRecording(
     ({ flightState }) => flightState !== null && !flightState.isPositionStale
@@ -21,7 +22,7 @@ export function RecordingPills() {
 
   return (
     <>
-      {state.phase !== 'idle' && (
+      {state.phase !== 'idle' && !(hidesAirborne && state.phase === 'airborne') && (
         <StatusPill
           icon={phaseIcons[state.phase]}
           label={t(`recording.phase.${state.phase}`)}

@@ -67,7 +67,8 @@ export function AltitudeAglField() {
     <SensorField
       id="altitudeAgl"
       staleFlag="isPositionStale"
-      read={(state) => state.altitudeAglM}
+      // On the ground, sensor and terrain errors give small negative heights.
+      read={({ altitudeAglM }) => (altitudeAglM === null ? null : Math.max(0, altitudeAglM))}
       formatValue={useFormatter().altitude}
     />
   );

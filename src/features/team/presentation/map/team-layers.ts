@@ -79,8 +79,7 @@ export function createFieldLayer(target: RetrieveTarget | undefined): MapLayer {
     id: target.kind,
     position: target.position,
     symbol: { kind: 'disc', size: MARKER_SIZE, ...TARGET_SYMBOLS[target.kind] },
-    // The balloon stands on its landing site, and the two labels would overlap.
-    label: target.kind === 'landing' ? undefined : name,
+    label: name,
     accessibilityLabel: name,
   };
   return { id: 'team-field', markers: [marker] };

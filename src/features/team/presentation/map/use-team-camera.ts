@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 
 import { computeBoundingBox, expandBox } from '@/core/geo/bounding-box';
 import type { LatLon } from '@/core/geo/coordinates';
-import { computeDestination, computeDistanceM } from '@/core/geo/great-circle';
+import { computeDistanceM } from '@/core/geo/great-circle';
 import type { MapHandle, MapInsets } from '@/core/platform/map/map-view';
 import { useRecordingFeature } from '@/features/recording/presentation/recording-context';
 
@@ -14,10 +14,10 @@ import { useTeamFeature } from '../team-context';
 
 const MIN_MARGIN_M = 200;
 
-/** Margins are fractions of the points' extent. The crew view has buttons on its map's lower edge. */
+/** Margins are fractions of the points' extent. */
 const FRAMINGS = {
-  chase: { includesCrew: false, marginRatio: 0.16, southMarginRatio: 0.4 },
-  wholeTeam: { includesCrew: true, marginRatio: 0.05, southMarginRatio: 0.05 },
+  chase: { includesCrew: false, marginRatio: 0.12 },
+  wholeTeam: { includesCrew: true, marginRatio: 0.05 },
 } as const;
 
 type Framing = (typeof FRAMINGS)[keyof typeof FRAMINGS];
@@ -33,7 +33,7 @@ function listTeamPoints(state: MembershipState, includesCrew: boolean): LatLon[]
   ];
 }
 
-function computeFrame(points: readonly LatLon[], { marginRatio, southMarginRatio }: Framing) {
+function computeFrame(points: readonly LatLon[], { marginRatio }: Framing) {
   const box = computeBoundingBox(points);
   if (!box) return null;
   const getCorners = ({ south, west, north, east }: typeof box): [LatLon, LatLon] => [
@@ -42,13 +42,15 @@ function computeFrame(points: readonly LatLon[], { marginRatio, southMarginRatio
   ];
   const extentM = computeDistanceM(...getCorners(box));
   const marginM = Math.max(MIN_MARGIN_M, marginRatio * extentM);
-  const [southWest, northEast] = getCorners(expandBox(box, marginM));
-  const extraSouthMarginM = (southMarginRatio - marginRatio) * extentM;
-  return { corners: [computeDestination(southWest, 180, extraSouthMarginM), northEast], marginM };
+  return { corners: getCorners(expandBox(box, marginM)), marginM };
 }
 
 /** Keeps the balloon, its destination and the own position in view until the user moves the map. */
-export function useTeamCamera(insets: MapInsets, framingName: keyof typeof FRAMINGS) {
+export function useTeamCamera(
+  insets: MapInsets,
+  framingName: keyof typeof FRAMINGS,
+  innerInsets?: MapInsets
+) {
   const framing = FRAMINGS[framingName];
   const { store } = useTeamFeature();
   const { store: recordingStore } = useRecordingFeature();
@@ -73,12 +75,12 @@ export function useTeamCamera(insets: MapInsets, framingName: keyof typeof FRAMI
         });
         if (isStillFitting) return;
         shownCorners = frame.corners;
-        mapRef.current?.fitPoints(frame.corners);
+        mapRef.current?.fitPoints(frame.corners, innerInsets);
       }
       follow();
       const subscriptions = [store.subscribe(follow), recordingStore.subscribe(follow)];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-    }, [isFollowing, framing, insets, store, recordingStore])
+    }, [isFollowing, framing, insets, innerInsets, store, recordingStore])
   );
 
   return {

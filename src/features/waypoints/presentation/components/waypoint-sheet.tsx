@@ -5,7 +5,6 @@ import { type ReactNode, useEffect } from 'react';
 
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
-import { IconDisc } from '@/core/components/icon-disc';
 import { Column } from '@/core/components/layout';
 import { Sheet } from '@/core/components/sheet';
 import { useDisclosure } from '@/core/components/use-disclosure';
@@ -17,7 +16,6 @@ import { useElevationM } from '@/features/terrain/presentation/use-elevation';
 import type { Waypoint } from '../../domain/waypoint';
 import { useWaypointActions } from '../use-waypoint-actions';
 import { describeCourse, useBearingTo, useDistanceTo } from '../use-waypoint-course';
-import { getWaypointSymbol } from '../waypoint-style';
 import { useWaypoints } from '../waypoints-context';
 import { RenameDialog } from './rename-dialog';
 
@@ -58,7 +56,6 @@ export function WaypointSheet(props: WaypointSheetProps) {
         onClose={onClose}
         title={waypoint.name}
         subtitle={description}
-        leading={<IconDisc {...getWaypointSymbol(waypoint)} />}
         actions={
           <IconButton icon={Pencil} label={t('waypoints.rename')} onPress={renameDialog.open} />
         }
@@ -76,6 +73,7 @@ export function WaypointSheet(props: WaypointSheetProps) {
           />
           {waypoint.isActive && activeDetails}
           <Button
+            size="flight"
             icon={Trash}
             variant="neutral"
             label={t('waypoints.delete')}

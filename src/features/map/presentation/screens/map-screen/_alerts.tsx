@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Row } from '@/core/components/layout';
 import { StatusPill } from '@/core/components/status-pill';
+import { useIsShortScreen } from '@/core/components/use-is-short-screen';
 import { useIsOnline } from '@/core/context/use-is-online';
 import { t } from '@/core/i18n/translate';
 import { HazardPills } from '@/features/hazards/presentation/components/hazard-pills';
@@ -13,6 +14,7 @@ import { useRecording } from '@/features/recording/presentation/recording-contex
 import { NoticeBanner } from '@/features/team/presentation/components/notice-banner';
 import { TrafficPill } from '@/features/traffic/presentation/components/traffic-status';
 import { WarningBanner } from '@/features/warnings/presentation/components/warning-banner';
+import { useActiveWaypoint } from '@/features/waypoints/presentation/waypoints-context';
 import { QnhFallbackPill } from '@/features/weather/presentation/components/qnh-field';
 
 interface AlertsProps {
@@ -24,13 +26,15 @@ interface AlertsProps {
 export function Alerts({ showsStatus, onOpenTarget }: AlertsProps) {
   const isOnline = useIsOnline();
   const hasWarning = useRecording(({ warnings }) => warnings.length > 0);
+  const isShort = useIsShortScreen();
+  const hasTarget = Boolean(useActiveWaypoint());
   return (
     <>
       <ActiveWarning />
       {showsStatus && !hasWarning && <NoticeBanner />}
       {showsStatus && !hasWarning && (
         <Row wrap gap="xs" style={styles.pills}>
-          <RecordingPills />
+          <RecordingPills hidesAirborne={isShort && hasTarget} />
           <TargetPill onPress={onOpenTarget} />
           <QnhFallbackPill />
           <HazardPills />

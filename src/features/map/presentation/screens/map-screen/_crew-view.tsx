@@ -21,8 +21,9 @@ import { useTeamRefresh, useTeamRole } from '@/features/team/presentation/team-c
 
 import { BaseLayerPicker } from './_base-layer-picker';
 import { CameraControls } from './_camera-controls';
-import { MapLayout, useMapLayout } from './_map-layout';
+import { MapLayout } from './_map-layout';
 import { clampZoom } from './_use-map-camera';
+import { useMapLayout } from './_use-map-layout';
 
 const LAYERS_DETENTS = [0.6];
 
@@ -57,21 +58,22 @@ function CrewDock({ onOpenSheet }: { readonly onOpenSheet: (sheet: CrewSheet) =>
 
 /** The Map tab for whoever chases the balloon. */
 export function CrewView() {
-  const layout = useMapLayout();
+  const [sheet, setSheet] = useState<CrewSheet | null>(null);
+  const layout = useMapLayout(sheet !== null);
   const { mapRef, isFollowing, startFollowing, stopFollowing } = useTeamCamera(
     layout.mapInsets,
-    'chase'
+    'chase',
+    layout.innerFrame.insets
   );
   const hasTeam = useTeamRole() !== null;
-  const [sheet, setSheet] = useState<CrewSheet | null>(null);
   const [zoom, setZoom] = useState(0);
   const sheetProps = { topInset: layout.sheetTopInset, onClose: () => setSheet(null) };
   useTeamRefresh();
 
   /** Following chooses the zoom too, so a manual zoom ends it. */
-  function zoomTo(nextZoom: number): void {
+  function zoomBy(levelCount: number): void {
     stopFollowing();
-    mapRef.current?.moveCamera({ zoom: clampZoom(nextZoom) });
+    mapRef.current?.moveCamera({ zoom: clampZoom(zoom + levelCount) });
   }
 
   return (
@@ -99,8 +101,7 @@ export function CrewView() {
         <>
           <TeamMapControls />
           <CameraControls
-            camera={{ isFollowing, startFollowing, zoomTo }}
-            zoom={zoom}
+            camera={{ isFollowing, startFollowing, zoomBy }}
             followLabel={t('team.map.showAll')}
           />
         </>

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { t } from '@/core/i18n/translate';
 import type { MapLayer } from '@/core/platform/map/map-scene';
@@ -25,8 +25,6 @@ import { useWaypointEditing } from './_use-waypoint-editing';
 interface FlightMapProps {
   readonly camera: MapCameraControl;
   readonly insets: MapInsets;
-  readonly viewport: MapViewport | null;
-  readonly onViewportChange: (viewport: MapViewport) => void;
   readonly onOpenSheet: (sheet: MapSheet) => void;
 }
 
@@ -46,18 +44,18 @@ function useOwnPositionLayer(): MapLayer {
 /** Stacks the features' layers, bottom first. Each hook returns the same layer until it changes. */
 export function FlightMap(props: FlightMapProps) {
   const {
-    camera: { mapRef, initialCamera, stopFollowing },
+    camera: { mapRef, initialCamera, stopFollowing, reportCamera },
     insets,
-    onViewportChange,
   } = props;
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
   const { openWaypoint, addAndOpenWaypoint } = useWaypointEditing(props.onOpenSheet);
   const hasAreaAt = useAreaHitTest();
   const layers = [
-    ...useHazardLayers(props.viewport),
+    ...useHazardLayers(viewport),
     ...useLiveTrackLayers(),
     ...usePredictionLayers(),
-    useWaypointLayer(useDrawnView(props.viewport)?.box, openWaypoint),
-    useTrafficLayer(props.viewport, () => props.onOpenSheet({ type: 'traffic' })),
+    useWaypointLayer(useDrawnView(viewport)?.box, openWaypoint),
+    useTrafficLayer(viewport, () => props.onOpenSheet({ type: 'traffic' })),
     useMembersLayer(),
     useOwnPositionLayer(),
   ];
@@ -73,7 +71,10 @@ export function FlightMap(props: FlightMapProps) {
         hasAreaAt(position) && props.onOpenSheet({ type: 'airspace', position })
       }
       onPan={stopFollowing}
-      onViewportChange={onViewportChange}
+      onViewportChange={(nextViewport) => {
+        reportCamera(nextViewport);
+        setViewport(nextViewport);
+      }}
     />
   );
 }

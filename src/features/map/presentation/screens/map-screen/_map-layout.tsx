@@ -1,30 +1,27 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButtonSizeContext } from '@/core/components/icon-button';
 import { Column, Row } from '@/core/components/layout';
 import { createThemedStyles } from '@/core/theme/theme';
 import { sizes, spacing } from '@/core/theme/tokens';
+import { useToastOffset } from '@/core/toast/use-toast-offset';
 
-const DOCK_HEIGHT = sizes.flightTarget + spacing.gutter;
+import { CONTROLS_GAP, DOCK_HEIGHT, type useMapLayout } from './_use-map-layout';
 
-/** Where the instruments end, and so what is left for the map and the sheets. */
-export function useMapLayout() {
-  const top = useSafeAreaInsets().top + spacing.sm;
-  const [instrumentsHeight, setInstrumentsHeight] = useState(0);
-  const instrumentsBottom = top + instrumentsHeight;
-  const mapInsets = useMemo(
-    () => ({ top: instrumentsBottom, right: 0, bottom: DOCK_HEIGHT, left: 0 }),
-    [instrumentsBottom]
-  );
-  return { top, mapInsets, sheetTopInset: instrumentsBottom + spacing.sm, setInstrumentsHeight };
-}
+/** A toast stays clear of push-to-talk. With a sheet open, it covers the tab bar and not the sheet. */
+const TOAST_OFFSETS = {
+  overMap: sizes.tabBar + DOCK_HEIGHT + CONTROLS_GAP + sizes.talkTarget + spacing.sm,
+  underSheet: spacing.xxs,
+};
 
 interface MapLayoutProps {
   readonly layout: ReturnType<typeof useMapLayout>;
   readonly map: ReactNode;
   readonly instruments: ReactNode;
   readonly alerts: ReactNode;
+  /** Takes the left edge below the alerts. */
+  readonly sidePanel?: ReactNode;
   /** The row above the dock. */
   readonly controls: ReactNode;
   readonly dock: ReactNode;
@@ -35,17 +32,18 @@ interface MapLayoutProps {
 /** Stacks the parts of the Map tab, so that instruments and alerts lie over any sheet. */
 export function MapLayout({ layout, hidesInstruments, ...parts }: MapLayoutProps) {
   const styles = useStyles();
-  const { top, setInstrumentsHeight } = layout;
+  const { top, setTabSize, setInstrumentsHeight, setAlertsHeight } = layout;
+  useToastOffset(layout.hasSheet ? TOAST_OFFSETS.underSheet : TOAST_OFFSETS.overMap);
   return (
-    <View style={styles.screen}>
+    <View style={styles.screen} onLayout={({ nativeEvent }) => setTabSize(nativeEvent.layout)}>
       {parts.map}
-      <Column gap="md" justify="flex-end" style={[styles.overlay, styles.bottom]}>
+      <Column justify="flex-end" style={[styles.overlay, styles.bottom]}>
         <Row gap="md" align="flex-end" style={styles.passThrough}>
           {parts.controls}
         </Row>
         {parts.dock}
       </Column>
-      {parts.sheet}
+      <IconButtonSizeContext value="flight">{parts.sheet}</IconButtonSizeContext>
       <Column
         gap="sm"
         style={[styles.overlay, styles.top, { top }, hidesInstruments && styles.hidden]}
@@ -53,7 +51,14 @@ export function MapLayout({ layout, hidesInstruments, ...parts }: MapLayoutProps
         <View onLayout={(event) => setInstrumentsHeight(event.nativeEvent.layout.height)}>
           {parts.instruments}
         </View>
-        {parts.alerts}
+        <Column
+          gap="sm"
+          style={styles.passThrough}
+          onLayout={(event) => setAlertsHeight(event.nativeEvent.layout.height)}
+        >
+          {parts.alerts}
+        </Column>
+        {parts.sidePanel}
       </Column>
     </View>
   );
@@ -67,8 +72,8 @@ const useStyles = createThemedStyles((colors) => ({
     right: spacing.gutter,
     pointerEvents: 'box-none',
   },
-  top: { bottom: DOCK_HEIGHT + spacing.md, maxWidth: sizes.panelMaxWidth },
-  bottom: { bottom: spacing.gutter },
+  top: { bottom: DOCK_HEIGHT + CONTROLS_GAP + spacing.xs, maxWidth: sizes.panelMaxWidth },
+  bottom: { bottom: spacing.gutter, gap: CONTROLS_GAP },
   passThrough: { pointerEvents: 'box-none' },
   hidden: { display: 'none' },
 }));

@@ -26,12 +26,12 @@ interface MapSheetsProps {
   readonly sheet: MapSheet;
   /** A sheet that can open in flight stays below this, clear of the instruments. */
   readonly topInset: number;
-  readonly mapCenter: LatLon;
+  readonly getMapCenter: () => LatLon;
   readonly onOpenSheet: (sheet: MapSheet) => void;
   readonly onClose: () => void;
 }
 
-export function MapSheets({ sheet, topInset, mapCenter, onOpenSheet, onClose }: MapSheetsProps) {
+export function MapSheets({ sheet, topInset, getMapCenter, onOpenSheet, onClose }: MapSheetsProps) {
   const { openWaypoint, addAndOpenWaypoint } = useWaypointEditing(onOpenSheet);
   switch (sheet.type) {
     case 'arming':
@@ -41,7 +41,7 @@ export function MapSheets({ sheet, topInset, mapCenter, onOpenSheet, onClose }: 
         <SteerSheet
           topInset={topInset}
           onClose={onClose}
-          onAddWaypoint={() => addAndOpenWaypoint(mapCenter)}
+          onAddWaypoint={() => addAndOpenWaypoint(getMapCenter())}
           onOpenWaypoint={openWaypoint}
         />
       );

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import type { MapViewport } from '@/core/platform/map/map-view';
 import { useSteeringUpdates } from '@/features/prediction/presentation/use-steering-updates';
 import { TeamMapControls } from '@/features/team/presentation/components/team-map-controls';
 
@@ -9,44 +8,36 @@ import { CameraControls } from './_camera-controls';
 import { Dock } from './_dock';
 import { FlightMap } from './_flight-map';
 import { Instruments } from './_instruments';
-import { MapLayout, useMapLayout } from './_map-layout';
+import { MapLayout } from './_map-layout';
 import { type MapSheet, MapSheets } from './_map-sheets';
 import { SteeringAids } from './_steering-aids';
 import { useMapCamera } from './_use-map-camera';
+import { useMapLayout } from './_use-map-layout';
 
 /** A fix re-renders the map and the fields that show it, never this component. */
 export function PilotView() {
-  const layout = useMapLayout();
-  const camera = useMapCamera();
   const [sheet, setSheet] = useState<MapSheet | null>(null);
-  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const layout = useMapLayout(sheet !== null);
+  const camera = useMapCamera(layout.innerFrame);
   const openSteerSheet = () => setSheet({ type: 'steer' });
   useSteeringUpdates();
 
   return (
     <MapLayout
       layout={layout}
-      map={
-        <FlightMap
-          camera={camera}
-          insets={layout.mapInsets}
-          viewport={viewport}
-          onViewportChange={setViewport}
-          onOpenSheet={setSheet}
-        />
-      }
+      map={<FlightMap camera={camera} insets={layout.mapInsets} onOpenSheet={setSheet} />}
       instruments={<Instruments />}
       hidesInstruments={sheet?.type === 'arming'}
-      alerts={
-        <>
-          <Alerts showsStatus={sheet === null} onOpenTarget={openSteerSheet} />
-          {sheet === null && <SteeringAids onPress={openSteerSheet} />}
-        </>
+      alerts={<Alerts showsStatus={sheet === null} onOpenTarget={openSteerSheet} />}
+      sidePanel={
+        sheet === null && (
+          <SteeringAids onPress={openSteerSheet} onWidthChange={layout.setSidePanelWidth} />
+        )
       }
       controls={
         <>
           <TeamMapControls onOpenMessages={() => setSheet({ type: 'messages' })} />
-          <CameraControls camera={camera} zoom={viewport?.zoom ?? camera.initialCamera.zoom} />
+          <CameraControls camera={camera} />
         </>
       }
       dock={<Dock onOpenSheet={setSheet} />}
@@ -54,7 +45,7 @@ export function PilotView() {
         sheet && (
           <MapSheets
             sheet={sheet}
-            mapCenter={viewport?.center ?? camera.initialCamera.center}
+            getMapCenter={camera.getCenter}
             onOpenSheet={setSheet}
             topInset={layout.sheetTopInset}
             onClose={() => setSheet(null)}

@@ -1,10 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { LatLon } from '@/core/geo/coordinates';
 import { computeDistanceM } from '@/core/geo/great-circle';
 import { clamp } from '@/core/math/clamp';
+import type { MapFrame } from '@/core/platform/map/map-geometry';
 import type { MapCamera, MapHandle } from '@/core/platform/map/map-view';
 import { useRecordingFeature } from '@/features/recording/presentation/recording-context';
+
+import { computeFollowCenter, updateLeadDeg } from './_follow-camera';
 
 const FLIGHT_ZOOM = 13;
 const MIN_ZOOM = 3;
@@ -18,8 +20,8 @@ export function clampZoom(zoom: number): number {
   return clamp(Math.round(zoom), MIN_ZOOM, MAX_ZOOM);
 }
 
-/** Follows the own position until the user drags the map. */
-export function useMapCamera() {
+/** Keeps the own position in the uncovered part of `frame` until the user drags the map. */
+export function useMapCamera(frame: MapFrame) {
   const { store } = useRecordingFeature();
   const mapRef = useRef<MapHandle>(null);
   const [isFollowing, setIsFollowing] = useState(true);
@@ -28,21 +30,44 @@ export function useMapCamera() {
     return center ? { center, zoom: FLIGHT_ZOOM } : WORLD_CAMERA;
   });
   const isLocated = useRef(initialCamera !== WORLD_CAMERA);
+  const leadDeg = useRef<number | null>(null);
+  // A ref, because the camera moves with every fix and nothing here renders it.
+  const currentCamera = useRef(initialCamera);
+
+  const findFollowCenter = useCallback(
+    (zoom: number) => {
+      const { flightState, state } = store.getState();
+      if (!flightState) return undefined;
+      leadDeg.current =
+        state.phase === 'airborne' ? updateLeadDeg(leadDeg.current, flightState) : null;
+      return computeFollowCenter(flightState.position, zoom, leadDeg.current, frame);
+    },
+    [store, frame]
+  );
 
   useEffect(() => {
     if (!isFollowing) return;
-    let lastCenter: LatLon | null = null;
-    function follow(): void {
-      const center = store.getState().flightState?.position;
+    let lastCenter: MapCamera['center'] | null = null;
+    function followPosition(): void {
+      const zoom = isLocated.current ? currentCamera.current.zoom : FLIGHT_ZOOM;
+      const center = findFollowCenter(zoom);
       if (!center || (lastCenter && computeDistanceM(lastCenter, center) < MIN_FOLLOW_DISTANCE_M))
         return;
-      mapRef.current?.moveCamera(isLocated.current ? { center } : { center, zoom: FLIGHT_ZOOM });
+      mapRef.current?.moveCamera(isLocated.current ? { center } : { center, zoom });
+      currentCamera.current = { center, zoom };
       isLocated.current = true;
       lastCenter = center;
     }
-    follow();
-    return store.subscribe(follow);
-  }, [isFollowing, store]);
+    followPosition();
+    return store.subscribe(followPosition);
+  }, [isFollowing, store, findFollowCenter]);
+
+  function zoomBy(levelCount: number): void {
+    const zoom = clampZoom(currentCamera.current.zoom + levelCount);
+    const center = isFollowing ? findFollowCenter(zoom) : undefined;
+    mapRef.current?.moveCamera(center ? { center, zoom } : { zoom });
+    currentCamera.current = { ...currentCamera.current, zoom };
+  }
 
   return {
     mapRef,
@@ -50,7 +75,9 @@ export function useMapCamera() {
     isFollowing,
     startFollowing: () => setIsFollowing(true),
     stopFollowing: () => setIsFollowing(false),
-    zoomTo: (zoom: number) => mapRef.current?.moveCamera({ zoom: clampZoom(zoom) }),
+    zoomBy,
+    getCenter: () => currentCamera.current.center,
+    reportCamera: (camera: MapCamera) => void (currentCamera.current = camera),
   };
 }
 

@@ -18,7 +18,6 @@ const MARKER_SIZE = 18;
 const ARROW_WIDTH = 68;
 /** The panel's padding and border, above and below together. */
 const FRAME_HEIGHT = 12;
-const MIN_ROW_COUNT = 3;
 /** On a small phone the ladder would otherwise take the map's whole left edge. */
 const MAX_WINDOW_FRACTION = 0.27;
 
@@ -33,7 +32,6 @@ export function PinnedLadder({ steering, maxHeight }: PinnedLadderProps) {
   const { figure, bestRow } = useLadderStyles();
   const height = Math.min(maxHeight, useWindowDimensions().height * MAX_WINDOW_FRACTION);
   const rowCount = Math.floor((height - FRAME_HEIGHT) / ROW_HEIGHT);
-  if (rowCount < MIN_ROW_COUNT) return null;
 
   const rows = selectNearbyRows(steering, rowCount).reverse();
   return (
