@@ -19,17 +19,17 @@ const (
 )
 
 func (h *Hub) startMaintenance(ctx context.Context) {
-	h.repeat(ctx, talkCheckInterval, h.expireTalks)
-	h.repeat(ctx, livenessCheckInterval, h.checkLiveness)
-	h.repeat(ctx, versionCheckInterval, func() { h.refreshChangedRooms(ctx) })
+	h.runPeriodically(ctx, talkCheckInterval, h.expireTalks)
+	h.runPeriodically(ctx, livenessCheckInterval, h.checkLiveness)
+	h.runPeriodically(ctx, versionCheckInterval, func() { h.refreshChangedRooms(ctx) })
 	slot := 0
-	h.repeat(ctx, saveInterval, func() {
+	h.runPeriodically(ctx, saveInterval, func() {
 		slot = (slot + 1) % saveSlotCount
 		h.saveSightings(slices.DeleteFunc(h.listRooms(), func(r *room) bool { return r.saveSlot != slot }))
 	})
 }
 
-func (h *Hub) repeat(ctx context.Context, interval time.Duration, run func()) {
+func (h *Hub) runPeriodically(ctx context.Context, interval time.Duration, run func()) {
 	h.tasks.Go(func() {
 		ticker := time.NewTicker(interval)
 		defer ticker.Stop()

@@ -50,7 +50,7 @@ type Store struct {
 // create returns a new team with pilot as its only member, or the team that pilot already leads.
 func (s *Store) create(ctx context.Context, pilot account.Account) (api.Team, error) {
 	var result team
-	err := s.transact(ctx, pilot.ID, func(tx *gorm.DB) (err error) {
+	err := s.runTransaction(ctx, pilot.ID, func(tx *gorm.DB) (err error) {
 		result, err = findCurrentTeam(tx, pilot.ID)
 		switch {
 		case errors.Is(err, errTeamNotFound):
@@ -87,7 +87,7 @@ func (s *Store) getCurrent(ctx context.Context, accountID string) (team, error) 
 // the team that the account left for it, if any.
 func (s *Store) join(ctx context.Context, caller httpserver.Caller, code string) (teamID, previousTeamID string, err error) {
 	accountID := caller.AccountID
-	err = s.transact(ctx, accountID, func(tx *gorm.DB) error {
+	err = s.runTransaction(ctx, accountID, func(tx *gorm.DB) error {
 		if err := checkSession(tx, caller.SessionID); err != nil {
 			return err
 		}
@@ -106,12 +106,12 @@ func (s *Store) join(ctx context.Context, caller httpserver.Caller, code string)
 			return errAlreadyInTeam
 		}
 		previousTeamID = previous.ID
-		return s.transfer(tx, previous, target, accountID)
+		return s.transferMember(tx, previous, target, accountID)
 	})
 	return teamID, previousTeamID, err
 }
 
-func (s *Store) transfer(tx *gorm.DB, from, to team, accountID string) error {
+func (s *Store) transferMember(tx *gorm.DB, from, to team, accountID string) error {
 	// Locking in id order keeps two opposite transfers from deadlocking.
 	if err := tx.Exec("SELECT 1 FROM teams WHERE id IN (?, ?) ORDER BY id FOR NO KEY UPDATE", from.ID, to.ID).Error; err != nil {
 		return fmt.Errorf("lock teams: %w", err)
@@ -154,7 +154,7 @@ func (s *Store) insertMember(tx *gorm.DB, teamID, accountID string, version int6
 
 // leave takes the account out of the team, which ends if the account is its pilot.
 func (s *Store) leave(ctx context.Context, teamID, accountID string) error {
-	return s.change(ctx, teamID, accountID, func(tx *gorm.DB, _ int64) error {
+	return s.changeTeam(ctx, teamID, accountID, func(tx *gorm.DB, _ int64) error {
 		if err := tx.Where("id = ? AND pilot_id = ?", teamID, accountID).Delete(&team{}).Error; err != nil {
 			return fmt.Errorf("end team %s: %w", teamID, err)
 		}
@@ -164,7 +164,7 @@ func (s *Store) leave(ctx context.Context, teamID, accountID string) error {
 
 // remove takes memberID out of the team and bars it from joining again.
 func (s *Store) remove(ctx context.Context, teamID, pilotID, memberID string) error {
-	return s.change(ctx, teamID, pilotID, func(tx *gorm.DB, _ int64) error {
+	return s.changeTeam(ctx, teamID, pilotID, func(tx *gorm.DB, _ int64) error {
 		return tx.Exec(`
 			WITH removed AS (DELETE FROM team_members WHERE team_id = ? AND account_id = ? RETURNING team_id, account_id)
 			INSERT INTO team_removals SELECT team_id, account_id FROM removed`, teamID, memberID).Error
@@ -184,8 +184,8 @@ func MarkAccountChanged(tx *gorm.DB, accountID string) error {
 	return tx.Exec("UPDATE teams SET version = version + 1 WHERE id = (SELECT team_id FROM team_members WHERE account_id = ?)", accountID).Error
 }
 
-// transact serializes the transactions of one account.
-func (s *Store) transact(ctx context.Context, accountID string, run func(tx *gorm.DB) error) error {
+// runTransaction serializes the transactions of one account.
+func (s *Store) runTransaction(ctx context.Context, accountID string, run func(tx *gorm.DB) error) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Exec("SELECT 1 FROM accounts WHERE id = ? FOR NO KEY UPDATE", accountID).Error; err != nil {
 			return fmt.Errorf("lock account %s: %w", accountID, err)
@@ -194,9 +194,9 @@ func (s *Store) transact(ctx context.Context, accountID string, run func(tx *gor
 	})
 }
 
-// change calls apply with the team's next version, provided that the account is still a member.
-func (s *Store) change(ctx context.Context, teamID, accountID string, apply func(tx *gorm.DB, version int64) error) error {
-	return s.transact(ctx, accountID, func(tx *gorm.DB) error {
+// changeTeam calls apply with the team's next version, provided that the account is still a member.
+func (s *Store) changeTeam(ctx context.Context, teamID, accountID string, apply func(tx *gorm.DB, version int64) error) error {
+	return s.runTransaction(ctx, accountID, func(tx *gorm.DB) error {
 		version, err := incrementVersion(tx, teamID)
 		if err != nil {
 			return err

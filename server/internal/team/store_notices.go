@@ -36,7 +36,7 @@ func (notice) TableName() string {
 
 // addNotice stores entry once. Repeating it only has its delivery state sent again.
 func (s *Store) addNotice(ctx context.Context, entry notice) error {
-	return s.change(ctx, entry.TeamID, entry.SenderID, func(tx *gorm.DB, version int64) error {
+	return s.changeTeam(ctx, entry.TeamID, entry.SenderID, func(tx *gorm.DB, version int64) error {
 		entry.CreatedVersion, entry.UpdatedVersion = version, version
 		insertion := tx.Clauses(clause.OnConflict{
 			Columns:   []clause.Column{{Name: "team_id"}, {Name: "id"}},
@@ -58,7 +58,7 @@ func (s *Store) addNotice(ctx context.Context, entry notice) error {
 
 // acknowledgeNotice ignores an unknown notice, the account's own, and a repetition.
 func (s *Store) acknowledgeNotice(ctx context.Context, teamID, accountID, noticeID string) error {
-	return s.change(ctx, teamID, accountID, func(tx *gorm.DB, version int64) error {
+	return s.changeTeam(ctx, teamID, accountID, func(tx *gorm.DB, version int64) error {
 		return tx.Exec(`
 			WITH receipt AS (
 				INSERT INTO team_notice_receipts

@@ -10,7 +10,7 @@ import (
 )
 
 const (
-	// fetchTimeout leaves time to serve a stale reply before the app gives up, after 15 s.
+	// fetchTimeout leaves time to serve a stale reply within the app's request timeout of 15 s.
 	fetchTimeout = 6 * time.Second
 	maxBodyBytes = 4 << 20
 

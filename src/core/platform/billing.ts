@@ -12,7 +12,7 @@ export interface Entitlement {
   readonly crewAddonSlots: number;
 }
 
-/** The signed-in account on our server, which alone decides the entitlement. */
+/** The signed-in account on the Crownline server, which alone decides the entitlement. */
 export interface BillingAccount {
   readonly accountId: string;
   getEntitlement(): ResultAsync<Entitlement, AppError>;

@@ -1,3 +1,4 @@
+import { normalizeBearingDeg } from '@/core/geo/angles';
 import { t } from '@/core/i18n/translate';
 
 import {
@@ -71,7 +72,7 @@ function createValueFormat(unit: Unit): FormatValue {
 function formatBearing(bearingDeg: number | null, reference: NorthReference): FormattedValue {
   const unit = t(`units.northSymbols.${reference}`);
   if (bearingDeg === null) return formatUnknown(unit);
-  const value = String(((Math.round(bearingDeg) % 360) + 360) % 360).padStart(3, '0');
+  const value = String(normalizeBearingDeg(Math.round(bearingDeg))).padStart(3, '0');
   const spoken = `${value} ${t(`units.northNames.${reference}`)}`;
   return { value, unit, text: `${value}${unit}`, spoken };
 }

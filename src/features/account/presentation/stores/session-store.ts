@@ -10,7 +10,7 @@ import type { Profile, User } from '../../domain/user';
 export type SessionState =
   | { readonly status: 'signedOut' }
   | { readonly status: 'signedIn'; readonly user: User }
-  /** The server wants a new sign-in. Local data, recording and warnings keep working. */
+  /** The server requires a new sign-in. Local data, recording and warnings keep working. */
   | { readonly status: 'expired'; readonly user: User };
 
 export interface SessionStoreState {
