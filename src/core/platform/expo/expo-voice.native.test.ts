@@ -102,7 +102,9 @@ test('on iOS a sound waits until the microphone has stopped', async () => {
 
   microphone.stop();
   await playbackEnabled;
-  expect(Audio.setAudioModeAsync).toHaveBeenCalledTimes(1);
+  expect(Audio.setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ interruptionMode: 'mixWithOthers' })
+  );
 });
 
 test('a microphone that fails to start blocks no sound', async () => {
