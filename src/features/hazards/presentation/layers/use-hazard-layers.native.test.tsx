@@ -13,6 +13,12 @@ import { SettingsContext } from '@/features/settings/presentation/settings-conte
 import { HazardsContext } from '../hazards-context';
 import { useHazardLayers } from './use-hazard-layers';
 
+// The map under test is the one in front.
+jest.mock('expo-router', () => {
+  const { useEffect } = jest.requireActual<typeof import('react')>('react');
+  return { useFocusEffect: (effect: () => void) => useEffect(effect, [effect]) };
+});
+
 const FRAME = { width: 390, height: 790, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
 const createViewport = (eastM: number) =>
   computeViewport({ center: createPosition(eastM), zoom: 13 }, FRAME);
