@@ -16,6 +16,7 @@ export function ProgressBar({ fraction, label, color }: ProgressBarProps) {
   const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
@@ -39,7 +40,7 @@ const useStyles = createThemedStyles((colors) => ({
     height: sizes.progressBar,
     overflow: 'hidden',
     borderRadius: radii.round,
-    backgroundColor: colors.divider,
+    backgroundColor: colors.fill,
   },
   bar: { height: '100%', borderRadius: radii.round, backgroundColor: colors.accent },
 }));

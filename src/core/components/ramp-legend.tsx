@@ -6,6 +6,8 @@ import { radii, sizes } from '@/core/theme/tokens';
 import { AppText } from './app-text';
 import { Column, Row } from './layout';
 
+const MAX_FONT_SCALE = 1.2;
+
 interface RampLegendProps {
   readonly title: string;
   readonly minLabel: string;
@@ -22,11 +24,15 @@ export function RampLegend({ title, minLabel, maxLabel }: RampLegendProps) {
         ))}
       </Row>
       <Row justify="space-between" gap="md">
-        <AppText variant="caption">{minLabel}</AppText>
-        <AppText variant="caption" color="secondary">
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {minLabel}
+        </AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} color="secondary">
           {title}
         </AppText>
-        <AppText variant="caption">{maxLabel}</AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {maxLabel}
+        </AppText>
       </Row>
     </Column>
   );

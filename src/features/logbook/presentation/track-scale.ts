@@ -1,4 +1,5 @@
 import { getRampColor } from '@/core/theme/color-ramp';
+import { hues } from '@/core/theme/tokens';
 import type { Flight } from '@/features/flight/domain/flight';
 import type { TrackScale } from '@/features/flight/presentation/track-line';
 
@@ -22,8 +23,8 @@ export function getPeakValue(flight: Flight, quantity: Quantity): number | null 
   return quantity === 'speed' ? flight.maxSpeedMps : flight.maxAltitudeMslM;
 }
 
-/** An unknown value or scale takes the ramp's lowest colour. */
+/** An unknown `value` takes the ramp's lowest colour; a `scale` without a range gives blue. */
 export function getScaleColor(value: number | null, scale: TrackScale | null): string {
   const { min = 0, max = 0 } = scale ?? {};
-  return getRampColor(value ?? min, min, max);
+  return max > min ? getRampColor(value ?? min, min, max) : hues.blue;
 }

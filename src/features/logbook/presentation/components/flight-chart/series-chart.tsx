@@ -6,7 +6,7 @@ import { Circle, Defs, Line, LinearGradient, Path, Rect, Stop } from 'react-nati
 import { ChartFrame } from '@/core/components/chart/chart-frame';
 import { rampColors } from '@/core/theme/color-ramp';
 import { useTheme } from '@/core/theme/theme';
-import { fixedColors } from '@/core/theme/tokens';
+import { fixedColors, hues } from '@/core/theme/tokens';
 import { formatTime, MINUTE_MS } from '@/core/units/time-format';
 import type { TrackPoint } from '@/features/flight/domain/track-point';
 
@@ -102,7 +102,7 @@ export function SeriesChart(props: SeriesChartProps) {
               fill={usesRamp ? `url(#${gradientId})` : colors.accent}
               opacity={usesRamp ? 0.7 : 0.15}
             />
-            <Path d={drawArea(readGround)} fill={colors.outline} />
+            <Path d={drawArea(readGround)} fill={hues.slate} />
             <Path
               d={valueLine(points) ?? ''}
               fill="none"

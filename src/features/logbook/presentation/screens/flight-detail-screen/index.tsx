@@ -7,7 +7,7 @@ import { Card } from '@/core/components/section';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { Sheet } from '@/core/components/sheet';
 import { t } from '@/core/i18n/translate';
-import { formatDate, formatTime } from '@/core/units/time-format';
+import { formatDate, formatDay, formatTime } from '@/core/units/time-format';
 import { readTrackValue } from '@/features/flight/presentation/track-line';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
@@ -44,10 +44,11 @@ export function FlightDetailScreen() {
 }
 
 function UntrackedFlight({ flight }: OpenFlight) {
+  const { takeoffAtMs } = flight.body;
   return (
     <Screen
-      title={formatDate(flight.body.takeoffAtMs)}
-      subtitle={describeTimes(flight.body)}
+      title={formatDay(takeoffAtMs)}
+      subtitle={`${new Date(takeoffAtMs).getFullYear()} · ${describeTimes(flight.body)}`}
       actions={<HeaderActions flight={flight} pointCount={0} />}
     >
       <KeyFigures flight={flight} />

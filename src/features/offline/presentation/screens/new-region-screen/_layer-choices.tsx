@@ -75,7 +75,7 @@ function LayerChoice({ layer, isChecked, onPress }: LayerChoiceProps) {
       style={[styles.choice, isChecked && styles.checked]}
     >
       <Icon size={sizes.icon} color={isChecked ? colors.accent : colors.secondary} />
-      <AppText variant="label" color={isChecked ? 'accent' : 'text'}>
+      <AppText variant="label" maxFontSizeMultiplier={1.2} color={isChecked ? 'accent' : 'text'}>
         {t(`map.layers.${layer.id}`)}
       </AppText>
     </Touchable>

@@ -7,6 +7,9 @@ import { useFormatter } from '@/features/settings/presentation/settings-context'
 import { MAX_REGION_SIDE_M, type PlanProblem } from '../../../domain/region-plan';
 import { formatExtent, formatSize } from '../../describe-region';
 
+/** The summary takes its height from the map. */
+const MAX_FONT_SCALE = 1.15;
+
 interface PlanSummaryProps {
   readonly box: BoundingBox | null;
   readonly sizeBytes: number;
@@ -19,16 +22,24 @@ export function PlanSummary({ box, sizeBytes, problem }: PlanSummaryProps) {
   return (
     <Column aria-live="polite">
       <Row wrap justify="space-between" align="baseline">
-        <AppText testID="region-extent" variant="figure">
+        <AppText testID="region-extent" variant="figure" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {box ? formatExtent(box, format) : t('common.loading')}
         </AppText>
         {box && problem !== 'tooLarge' && (
-          <AppText variant="headline" color={problem ? 'danger' : 'accent'}>
+          <AppText
+            variant="headline"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            color={problem ? 'danger' : 'accent'}
+          >
             {t('offline.estimate', { size: formatSize(sizeBytes) })}
           </AppText>
         )}
       </Row>
-      <AppText variant="footnote" color={problem ? 'danger' : 'secondary'}>
+      <AppText
+        variant="footnote"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        color={problem ? 'danger' : 'secondary'}
+      >
         {problem ? t(`offline.new.${problem}`, { maxSide }) : t('offline.new.included')}
       </AppText>
     </Column>
