@@ -72,5 +72,7 @@ scene('offline region limits', async ({ openClient, capture }) => {
     await page.getByRole('button', { name: 'Zoom out' }).last().click();
     await expect(page.getByText(/^Zoom in\. A region/)).toBeVisible({ timeout: 1000 });
   }).toPass();
+  // The small viewport frames less, and must exceed the limit too.
+  await page.getByRole('button', { name: 'Zoom out' }).last().click();
   await capture('offline-too-large');
 });

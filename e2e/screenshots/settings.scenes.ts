@@ -1,11 +1,14 @@
 import { DAY_MS } from '@/core/units/time-format';
 
 import { expect, scene } from './scene';
+import { scrollToHeading } from './scroll';
 
 scene('settings', async ({ openClient, capture }) => {
   const { page } = await openClient({ path: '/settings', email: 'settings@crownline.test' });
   await expect(page.getByText('Units and north')).toBeVisible();
   await capture('settings');
+  await scrollToHeading(page, 'Display');
+  await capture('settings-display');
 
   for (const [name, title] of [
     ['settings-units', 'Units and north'],

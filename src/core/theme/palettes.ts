@@ -14,7 +14,7 @@ export const lightPalette = {
   placeholder: '#667085',
   accent: '#0047B3',
   onAccent: '#FFFFFF',
-  accentSoft: '#E2EBFB',
+  accentSoft: '#D9E5FA',
   success: '#0A5F2C',
   successSoft: '#DFF3E5',
   caution: '#664600',

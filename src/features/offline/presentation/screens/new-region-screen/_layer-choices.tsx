@@ -44,7 +44,7 @@ export function LayerChoices({ catalog, chosenIds, storedLayers, onChange }: Lay
         ))}
       </Row>
       {forbiddenNames.length > 0 && (
-        <AppText variant="footnote" color="secondary">
+        <AppText variant="footnote" maxFontSizeMultiplier={1.2} color="secondary">
           {t('offline.new.forbidden', {
             count: forbiddenNames.length,
             layers: forbiddenNames.join(', '),

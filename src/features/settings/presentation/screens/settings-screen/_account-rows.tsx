@@ -21,7 +21,7 @@ export function AccountRows() {
       <ListRow
         leading={<IconDisc icon={icon} color={iconColor} size="large" />}
         title={user.displayName}
-        subtitle={`${t(`account.roles.${role}`)} · ${user.email}`}
+        subtitle={t(`account.roles.${role}`)}
         onPress={() => router.push('/account')}
       />
       {role === 'pilot' && (

@@ -12,6 +12,9 @@ import type { WeatherView } from '../../weather-view';
 import { listWindLevels } from '../../wind-chart';
 import { DriftRose } from './_drift-rose';
 
+/** The drift rose has a fixed width, which leaves the text half of the card. */
+const MAX_FONT_SCALE = 1.2;
+
 /** The surface wind at the chosen time, beside the directions that each height would fly. */
 export function SurfaceCard({ view }: { readonly view: WeatherView }) {
   const { forecast, format, timeMs, nowMs } = view;
@@ -35,22 +38,30 @@ export function SurfaceCard({ view }: { readonly view: WeatherView }) {
       </Svg>
       <Row gap="sm" style={styles.content}>
         <Column grow gap="xxs">
-          <AppText variant="tag" style={styles.time}>
+          <AppText variant="tag" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.time}>
             {timeMs === nowMs ? t('weather.now') : formatDayTime(timeMs)}
           </AppText>
-          <AppText variant="footnote" style={styles.text}>
+          <AppText variant="footnote" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
             {t('weather.wind.surface')}
           </AppText>
-          <AppText variant="instrumentLarge" maxFontSizeMultiplier={1.2} style={styles.text}>
+          <AppText
+            variant="instrumentLarge"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.text}
+          >
             {speed.value}
-            <AppText variant="headline" style={styles.text}>{` ${speed.unit}`}</AppText>
+            <AppText
+              variant="headline"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.text}
+            >{` ${speed.unit}`}</AppText>
           </AppText>
-          <AppText variant="headline" style={styles.text}>
+          <AppText variant="headline" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
             {directionDeg === null
               ? describeWind(format, wind, 'text')
               : t('weather.wind.from', { direction: format.bearing(directionDeg).text })}
           </AppText>
-          <AppText variant="detail" style={styles.text}>
+          <AppText variant="detail" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
             {t('weather.wind.gusts', { speed: gust.text })}
           </AppText>
         </Column>
