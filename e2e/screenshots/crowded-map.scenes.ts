@@ -1,10 +1,22 @@
 import { createSampleDraft } from '../../dev/fakes/sample-balloon';
 import { createAccountWithBalloons, findButton } from '../support/balloons';
+import type { Device } from '../support/client';
 import { armRecording, openTab } from '../support/flying';
 import { injectTraffic } from '../support/hazards';
 import { closeSheet, openSteerSheet } from '../support/steering';
 import { addWaypoint, createTeam, findMemberMarker } from '../support/team';
 import { expect, scene } from './scene';
+
+/** Injected traffic is visible to later scenes too. */
+const BRIEF = { lifetimeS: 60 };
+
+/** Moves in real time, so that the position stays fresh during the captures. */
+function keepMoving(
+  { simulator }: Device,
+  motion: { speedMps: number; courseDeg: number; climbMps?: number }
+): void {
+  void simulator.move({ ...motion, durationS: 300 }, { timeScale: 1 }).catch(() => undefined);
+}
 
 scene('map with everything at once', async ({ openClient, capture }) => {
   scene.slow();
@@ -19,6 +31,7 @@ scene('map with everything at once', async ({ openClient, capture }) => {
   await simulator.move({ durationS: 110, speedMps: 3, climbMps: 2, courseDeg: 60 });
   await simulator.move({ durationS: 90, speedMps: 5, climbMps: 1.5, courseDeg: 78 });
   await simulator.move({ durationS: 50, speedMps: 6, courseDeg: 90 });
+  keepMoving(pilot, { speedMps: 6, courseDeg: 90 });
   await capture('map-full-cruise');
 
   await addWaypoint(pilot, 340, 410);
@@ -35,13 +48,26 @@ scene('map with everything at once', async ({ openClient, capture }) => {
   await closeSheet(page);
   await expect(findButton(page, 'Undo')).toBeHidden({ timeout: 15_000 });
 
+  await simulator.stop();
   const descent = { speedMps: 5, climbMps: -1.2, courseDeg: 82 };
-  await injectTraffic(pilot, { category: 'glider', eastM: 1200, northM: 900, aboveM: 700 });
+  await injectTraffic(pilot, {
+    ...BRIEF,
+    category: 'glider',
+    eastM: 1200,
+    northM: 900,
+    aboveM: 700,
+  });
   await simulator.move({ ...descent, durationS: 40 });
-  void simulator.move({ ...descent, durationS: 200 }, { timeScale: 1 }).catch(() => undefined);
+  keepMoving(pilot, descent);
   await capture('map-full-descent');
 
-  await injectTraffic(pilot, { category: 'heli', callsign: 'CHX1', eastM: 450, northM: -150 });
+  await injectTraffic(pilot, {
+    ...BRIEF,
+    category: 'heli',
+    callsign: 'CHX1',
+    eastM: 450,
+    northM: -150,
+  });
   await expect(page.getByRole('alert').filter({ hasText: 'Traffic' })).toBeVisible();
   await capture('map-full-warning');
   await openTab(pilot, 'Settings');

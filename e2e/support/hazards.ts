@@ -15,6 +15,7 @@ interface InjectedTarget {
   readonly callsign?: string;
   readonly trackDeg?: number;
   readonly speedMps?: number;
+  readonly lifetimeS?: number;
 }
 
 const TARGET_LIFETIME_S = 180;
@@ -46,10 +47,10 @@ export async function injectTraffic(
   const { eastM, northM, aboveM = 0, ...properties } = target;
   const own = await simulator.getPosition();
   await api.post('/dev/traffic', {
+    lifetimeS: TARGET_LIFETIME_S,
     ...properties,
     ...offsetPosition(own, eastM, northM),
     pressureAltitudeM: own.altitudeMslM + aboveM,
-    lifetimeS: TARGET_LIFETIME_S,
   });
 }
 

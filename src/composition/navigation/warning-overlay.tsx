@@ -12,7 +12,7 @@ import { WarningBanner } from '@/features/warnings/presentation/components/warni
 const MAP_PATH = '/';
 
 /**
- * Shows warnings in flight over every dialog, and above every screen but the map, which has them
+ * Shows warnings in flight above every dialog and every screen but the map, which has them
  * under its instruments. The screen moves down, so that its header stays usable.
  */
 export function WarningOverlay({ children }: { readonly children: ReactNode }) {
@@ -32,7 +32,7 @@ export function WarningOverlay({ children }: { readonly children: ReactNode }) {
   return (
     <View style={styles.frame}>
       {showsBanner && banner}
-      <DialogOverlayContext value={hasWarning && <View style={styles.floating}>{banner}</View>}>
+      <DialogOverlayContext value={hasWarning && <View style={styles.inDialog}>{banner}</View>}>
         <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
       </DialogOverlayContext>
     </View>
@@ -52,6 +52,6 @@ function ActiveBanner({ top }: { readonly top: number }) {
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.background },
-  floating: { position: 'absolute', top: 0, left: 0, right: 0 },
+  inDialog: { width: '100%', maxWidth: sizes.panelMaxWidth },
   banner: { marginHorizontal: spacing.gutter, maxWidth: sizes.panelMaxWidth },
 }));

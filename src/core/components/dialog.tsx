@@ -10,7 +10,7 @@ import { Button, type ButtonProps } from './button';
 import { Column } from './layout';
 import { useIsLargeText } from './use-is-large-text';
 
-/** Drawn over every dialog. A dialog has its own native window, which covers all other views. */
+/** Drawn above every dialog's card. A dialog has its own native window, which covers all other views. */
 export const DialogOverlayContext = createContext<ReactNode>(null);
 
 interface DialogProps {
@@ -49,6 +49,7 @@ export function Dialog({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        {overlay}
         <View
           style={[
             styles.card,
@@ -78,7 +79,6 @@ export function Dialog({
           </View>
         </View>
       </KeyboardAvoidingView>
-      {overlay}
     </Modal>
   );
 }

@@ -41,6 +41,7 @@ function createPointMarker(point: NonNullable<DrawnLanding['point']>): MapMarker
     position: { lat, lon },
     symbol: { kind: 'disc', icon: ArrowDownToLine, color: hues.green, size: MARKER_SIZE },
     label: timeToLandingS === null ? undefined : formatShortAge(timeToLandingS * SECOND_MS),
+    priority: 'high',
     accessibilityLabel: t('prediction.landing.point'),
   };
 }

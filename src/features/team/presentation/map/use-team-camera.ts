@@ -16,7 +16,7 @@ const MIN_MARGIN_M = 200;
 
 /** Margins are fractions of the points' extent. */
 const FRAMINGS = {
-  chase: { includesCrew: false, marginRatio: 0.12 },
+  chase: { includesCrew: false, marginRatio: 0.06 },
   wholeTeam: { includesCrew: true, marginRatio: 0.05 },
 } as const;
 

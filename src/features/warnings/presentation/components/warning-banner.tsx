@@ -13,8 +13,8 @@ import { WarningIcon } from './warning-icon';
 const MAX_FONT_SCALE = 1.2;
 const ICON_SIZE = 36;
 
-/** Keeps a number with its unit, and "in" with its time, when the detail wraps. */
-const joinUnits = (detail: string) => detail.replace(/(\d|· in) (?!·)/g, '$1\u00A0');
+/** Keeps a number with its unit, and "in" and "same" with the next word, when the detail wraps. */
+const joinUnits = (detail: string) => detail.replace(/(\d|· in|· same) (?!·)/g, '$1\u00A0');
 
 interface WarningBannerProps {
   /** Most urgent first. */
@@ -39,7 +39,7 @@ export function WarningBanner({ warnings, onAcknowledge }: WarningBannerProps) {
       <Column grow>
         <AppText
           variant="figure"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={{ color: ink }}
         >

@@ -19,7 +19,7 @@ import { describeCourse, useBearingTo, useDistanceTo } from '../use-waypoint-cou
 import { useWaypoints } from '../waypoints-context';
 import { RenameDialog } from './rename-dialog';
 
-const DETENTS = [0.6, 1];
+const DETENTS = [0.68, 1];
 
 interface WaypointSheetProps {
   readonly waypointId: string;

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Column, Row } from '@/core/components/layout';
+import { useIsLargeText } from '@/core/components/use-is-large-text';
 import { t } from '@/core/i18n/translate';
 import { createThemedStyles } from '@/core/theme/theme';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
@@ -21,15 +22,16 @@ interface CylinderRackProps {
   readonly levelEntry: LevelEntry;
 }
 
-/** The cylinders in two columns. A tap opens one; a long press marks it empty. */
+/** The cylinders in two columns, or one for large text. A tap opens one; a long press marks it empty. */
 export function CylinderRack({ cylinders, levelEntry }: CylinderRackProps) {
   const styles = useStyles();
   const [openId, setOpenId] = useState<string | null>(null);
+  const isLargeText = useIsLargeText();
   const opened = cylinders.find(({ id }) => id === openId);
   return (
     <Row wrap align="stretch" style={styles.rack}>
       {cylinders.map((cylinder) => (
-        <View key={cylinder.id} style={styles.cell}>
+        <View key={cylinder.id} style={[styles.cell, isLargeText && styles.wideCell]}>
           <CylinderCard cylinder={cylinder} onPress={() => setOpenId(cylinder.id)} />
         </View>
       ))}
@@ -105,6 +107,7 @@ function CylinderCard({
 const useStyles = createThemedStyles((colors) => ({
   rack: { margin: -spacing.md / 2 },
   cell: { width: '50%', padding: spacing.md / 2 },
+  wideCell: { width: '100%' },
   card: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -75,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     height: sizes.progressBar,
     overflow: 'hidden',
     borderRadius: radii.round,
-    backgroundColor: colors.divider,
+    backgroundColor: colors.fill,
   },
   reserve: { backgroundColor: fixedColors.cautionFill },
   lastReserve: { backgroundColor: colors.danger },
