@@ -139,7 +139,10 @@ func (s *Server) WaitForCode() string {
 // CountRows returns the number of rows in a table, whose name may be followed by a WHERE clause.
 func (s *Server) CountRows(table string) int {
 	var count int64
-	assert.NoError(s.t, s.App.DB.Raw("SELECT count(*) FROM "+table).Scan(&count).Error)
+	// WaitForRowCount calls this from another goroutine, which must not stop the test.
+	if err := s.App.DB.Raw("SELECT count(*) FROM " + table).Scan(&count).Error; err != nil {
+		s.t.Errorf("count rows of %s: %v", table, err)
+	}
 	return int(count)
 }
 

@@ -67,8 +67,8 @@ func (l *Limiter) Take(ctx context.Context, name, subject string, limit Limit) e
 func (l *Limiter) Forget(ctx context.Context, subject string) error {
 	const scanPageSize = 1000
 	keys := l.client.Scan(ctx, 0, "*"+l.formatKey("*", subject), scanPageSize).Iterator()
-	for keys.Next(ctx) {
-		if err := l.client.Del(ctx, keys.Val()).Err(); err != nil {
+	for key := range keys.Vals(ctx) {
+		if err := l.client.Del(ctx, key).Err(); err != nil {
 			return fmt.Errorf("delete rate limit key: %w", err)
 		}
 	}
