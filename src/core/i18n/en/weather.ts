@@ -124,8 +124,8 @@ export const weather = {
   },
   slots: {
     title: 'Next flying slots',
-    morning: 'Morning · {day}',
-    evening: 'Evening · {day}',
+    morning: '{day} morning',
+    evening: '{day} evening',
     pastLimit: 'past your limit',
     pastLimitCount: {
       one: '1 value is past your limits.',

@@ -1,9 +1,10 @@
 import { formatHex, interpolate, samples } from 'culori';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { fixedColors } from '@/core/theme/tokens';
+import { fixedColors, spacing } from '@/core/theme/tokens';
 
 const ENVELOPE_PATH =
   'M0-34C15-34 26-23 26-9 26 4 14 12 6.4 21H-6.4C-14 12-26 4-26-9-26-23-15-34 0-34Z';
@@ -42,7 +43,7 @@ const NEAR_BALLOONS = [
   { x: 300, y: 206, scale: 0.7 },
 ];
 
-/** Returns the balloons whose crowns lie below `topY`, the cropped edge in view box units. */
+/** Returns the balloons whose crowns lie below `topY`, the status bar's edge in view box units. */
 function listUncroppedBalloons(topY: number): BalloonProps[] {
   const isUncropped = ({ y, scale }: BalloonProps) => y - CROWN_OFFSET * scale > topY;
   return [
@@ -64,6 +65,7 @@ function Balloon({ x, y, scale }: BalloonProps) {
 
 /** Balloons over hills at sunrise. Fills its parent, cropped from the top; a banner is wide and low. */
 export function DawnIllustration({ isBanner = false }: { readonly isBanner?: boolean }) {
+  const topInset = useSafeAreaInsets().top + spacing.sm;
   const [topY, setTopY] = useState(VIEW_BOX_BOTTOM);
   const balloons = isBanner ? BANNER_BALLOONS : listUncroppedBalloons(topY);
   return (
@@ -71,7 +73,7 @@ export function DawnIllustration({ isBanner = false }: { readonly isBanner?: boo
       aria-hidden
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent: { layout } }) =>
-        setTopY(VIEW_BOX_BOTTOM - (layout.height * VIEW_BOX_WIDTH) / layout.width)
+        setTopY(VIEW_BOX_BOTTOM - ((layout.height - topInset) * VIEW_BOX_WIDTH) / layout.width)
       }
     >
       <Svg

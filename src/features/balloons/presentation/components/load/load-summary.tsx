@@ -1,5 +1,6 @@
 import { AppText } from '@/core/components/app-text';
-import { Figure, FigureGrid } from '@/core/components/figure';
+import { Figure } from '@/core/components/figure';
+import { Row } from '@/core/components/layout';
 import { Card } from '@/core/components/section';
 import { t } from '@/core/i18n/translate';
 import { createThemedStyles } from '@/core/theme/theme';
@@ -24,7 +25,7 @@ export function LoadSummary({ lift, load }: LoadSummaryProps) {
   const altitude = format.altitude(lift?.altitudeM ?? null).text;
   return (
     <Card style={[styles.card, isOverLimit && styles.overLimit]}>
-      <FigureGrid>
+      <Row wrap gap="sm" justify="space-between">
         <Figure
           size="large"
           label={t('balloons.load.grossLift')}
@@ -42,7 +43,7 @@ export function LoadSummary({ lift, load }: LoadSummaryProps) {
           color={isOverLimit ? 'danger' : load ? 'success' : undefined}
           {...formatMargin(load, format)}
         />
-      </FigureGrid>
+      </Row>
       <MassBar load={load} />
       <AppText variant="footnote" color="secondary">
         {t('balloons.load.liftAltitude', { altitude, percent: LIFT_RESERVE_PERCENT })}
