@@ -13,11 +13,11 @@ export async function openRegions({ page }: Device): Promise<void> {
   await page.getByRole('button', { name: 'Offline maps' }).click();
 }
 
-/** Shrinks the frame to about 15 km, because the simulated map is slow to draw. */
-export async function frameSmallArea(page: Page): Promise<void> {
+/** Halves the frame's width of about 50 km `zoomInCount` times, because the simulated map is slow to draw. */
+export async function frameSmallArea(page: Page, zoomInCount = ZOOM_IN_COUNT): Promise<void> {
   const extent = page.getByTestId('region-extent');
   await expect(extent).toHaveText(/^(2\d × \d+ NM|[345]\d × \d+ km)$/);
-  for (let count = 0; count < ZOOM_IN_COUNT; count += 1) {
+  for (let count = 0; count < zoomInCount; count += 1) {
     const previousExtent = await extent.innerText();
     await page.getByRole('button', { name: 'Zoom in' }).last().click();
     await expect(extent).not.toHaveText(previousExtent);
