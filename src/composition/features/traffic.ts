@@ -16,7 +16,7 @@ interface EarlierFeatures {
 }
 
 export function createTrafficFeature(
-  { platform, api, addCleanup }: AccountContext,
+  { platform, api, sessionStore, addCleanup }: AccountContext,
   { settings, balloons }: EarlierFeatures
 ) {
   const store = createTrafficStore(createApiTrafficRepository(api, platform.clock), platform.clock);
@@ -31,13 +31,20 @@ export function createTrafficFeature(
     return { traffic: { targets: store.getState().state.report?.targets ?? [], ownIcaoAddress } };
   };
 
+  /** The crew's map has no traffic layer. */
+  function isTrafficShown(): boolean {
+    const { state } = sessionStore.getState();
+    const isCrew = state.status !== 'signedOut' && state.user.role === 'crew';
+    const { showTraffic } = settings.store.getState().settings;
+    return showTraffic && !isCrew && platform.appState.isForeground();
+  }
+
   /** In flight traffic feeds the warnings; on the ground it is only for the map. */
   function pollTraffic({ computer: { phase, flightState }, events }: RecorderUpdate): void {
     if (events.some(({ type }) => type === 'flightStarted')) resetInterval();
     const isAirborne = phase === 'airborne';
-    const isShown =
-      platform.appState.isForeground() && settings.store.getState().settings.showTraffic;
-    if (flightState && (isAirborne || isShown)) pollIfDue(flightState.position, isAirborne);
+    if (flightState && (isAirborne || isTrafficShown()))
+      pollIfDue(flightState.position, isAirborne);
   }
 
   const followRecorder = (recorder: Recorder) => addCleanup(recorder.subscribe(pollTraffic));

@@ -77,10 +77,10 @@ test('returning to the foreground syncs', async () => {
   expect(listRoutes(api, 'GET /flights')).toHaveLength(1);
 });
 
-test('sync repeats every minute', async () => {
+test('sync repeats every five minutes', async () => {
   api.requests.length = 0;
 
-  await advanceTime(3 * MINUTE_MS);
+  await advanceTime(15 * MINUTE_MS);
 
   expect(listRoutes(api, 'GET /flights')).toHaveLength(3);
 });

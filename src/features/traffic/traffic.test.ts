@@ -88,6 +88,12 @@ test('nothing is polled on the ground in the background', async () => {
   expect(await countPollsInOneMinute(0)).toBe(0);
 });
 
+test('nothing is polled for crew, whose map shows no traffic', async () => {
+  (await app.sessionStore.getState().updateProfile({ role: 'crew' }))._unsafeUnwrap();
+  (await app.account.recording.locationUpdates.request('map', 'foreground'))._unsafeUnwrap();
+  expect(await countPollsInOneMinute(0)).toBe(0);
+});
+
 test('when the connection ends, targets warn for up to a minute and the state is offline', async () => {
   targets = [NEARBY_TARGET];
   await takeOff();

@@ -8,7 +8,8 @@ import type { NetworkService } from '@/core/platform/network';
 import type { SyncError } from './sync-server';
 import { describeSyncError, type SyncStatus } from './sync-status';
 
-const SYNC_INTERVAL_MS = 60_000;
+/** Each run costs a request per record type. Edits, reconnects and foregrounding do not wait for it. */
+const SYNC_INTERVAL_MS = 5 * 60_000;
 const MAX_BACKOFF_MS = 5 * 60_000;
 
 /** `queued` covers only the record types that have changes to send. */

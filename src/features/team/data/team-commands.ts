@@ -31,13 +31,23 @@ function encodeMessage(message: ApiSchemas['TeamClientMessage']): string {
   return JSON.stringify(message);
 }
 
+/** Rounds to 1e-6° and to 0.01 of other units. Further digits only cost mobile data. */
+function encodePosition(position: ApiSchemas['TeamPosition']): string {
+  const message: ApiSchemas['TeamClientMessage'] = { type: 'pos', ...position };
+  return JSON.stringify(message, (key, value: unknown) =>
+    typeof value === 'number'
+      ? Number(value.toFixed(key === 'lat' || key === 'lon' ? 6 : 2))
+      : value
+  );
+}
+
 /** Turns times into ages at `nowMs`. */
 export function encodeTeamCommand(command: TeamCommand, nowMs: number): SocketFrame {
   switch (command.type) {
     case 'ptt_chunk':
       return encodeAudioFrame(command.frame);
     case 'pos':
-      return encodeMessage({ type: 'pos', ...mapPosition(command.position, nowMs) });
+      return encodePosition(mapPosition(command.position, nowMs));
     case 'notice': {
       const { id, kind, location, sentAtMs } = command.notice;
       const ageMs = computeAgeMs(sentAtMs, nowMs);
