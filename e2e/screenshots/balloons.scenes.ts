@@ -65,6 +65,7 @@ scene('balloons load calculator', async ({ openClient, capture }) => {
   await fillFields(page, { Temperature: '12', 'Max altitude': '1200', Baggage: '12' });
   await addPassenger(page, 1, '78', 'First guest');
   await addPassenger(page, 2, '64', 'Second guest');
+  await page.locator(':focus').blur();
   await scrollToElement(page.getByRole('button', { name: /^Balloon/ }));
   await capture('load-within');
 

@@ -16,7 +16,7 @@ export const DialogOverlayContext = createContext<ReactNode>(null);
 interface DialogProps {
   readonly title: string;
   readonly message?: string;
-  /** Up to two stand side by side at equal width; more, or any with large text, are stacked. */
+  /** Up to two stand side by side at equal width; more are stacked. */
   readonly actions: readonly ButtonProps[];
   /** Called by the Android back button. */
   readonly onClose: () => void;
@@ -37,7 +37,9 @@ export function Dialog({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const overlay = use(DialogOverlayContext);
-  const isSideBySide = !useIsLargeText() && actions.length <= 2;
+  // `children` may open the keyboard, which leaves no height for stacked buttons.
+  const isStackedForLargeText = useIsLargeText() && !children;
+  const isSideBySide = actions.length <= 2 && !isStackedForLargeText;
 
   return (
     <Modal
@@ -61,7 +63,7 @@ export function Dialog({
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Column gap="sm" style={styles.inset}>
-              <AppText role="heading" variant="subtitle">
+              <AppText role="heading" variant="subtitle" maxFontSizeMultiplier={1.2}>
                 {title}
               </AppText>
               {message && <AppText color="secondary">{message}</AppText>}
@@ -93,9 +95,9 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: colors.shadow,
   },
-  content: { gap: spacing.lg, paddingTop: spacing.xxl },
+  content: { gap: spacing.lg, paddingTop: spacing.xxl, paddingBottom: spacing.xs },
   inset: { paddingHorizontal: spacing.xl },
-  actions: { gap: spacing.md, padding: spacing.xl },
+  actions: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.gutter },
   sideBySide: { flexDirection: 'row' },
   equalWidth: { flex: 1 },
 }));
