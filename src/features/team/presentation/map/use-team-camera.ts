@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 
 import { computeBoundingBox, expandBox } from '@/core/geo/bounding-box';
 import type { LatLon } from '@/core/geo/coordinates';
-import { computeDistanceM } from '@/core/geo/great-circle';
+import { computeDistanceM, createCircleRing } from '@/core/geo/great-circle';
 import type { MapHandle, MapInsets } from '@/core/platform/map/map-view';
 import { useRecordingFeature } from '@/features/recording/presentation/recording-context';
 
@@ -25,10 +25,11 @@ type Framing = (typeof FRAMINGS)[keyof typeof FRAMINGS];
 function listTeamPoints(state: MembershipState, includesCrew: boolean): LatLon[] {
   if (state.status === 'none') return [];
   const members = includesCrew ? state.session.members : [];
-  const landingPoint = findPilot(state.session)?.position?.landingPoint;
+  const { landingPoint, landingArea } = findPilot(state.session)?.position ?? {};
   return [
     ...listRetrieveTargets(state.session).map(({ position }) => position),
     ...(landingPoint ? [landingPoint] : []),
+    ...(landingArea ? createCircleRing(landingArea, landingArea.radiusM) : []),
     ...members.flatMap(({ position }) => position ?? []),
   ];
 }
