@@ -46,7 +46,7 @@ export function ForecastContent({ view, airportState }: ForecastContentProps) {
       <Column gap="sm">
         <SurfaceCard view={view} />
         <HourStrip view={view} />
-        <Row gap="sm">
+        <Row wrap gap="sm">
           <Button
             icon={Route}
             label={t('weather.trajectory')}
