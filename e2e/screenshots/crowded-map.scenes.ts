@@ -55,7 +55,7 @@ scene('map with everything at once', async ({ openClient, capture }) => {
     category: 'glider',
     eastM: 1200,
     northM: 900,
-    aboveM: 700,
+    aboveM: 1400,
   });
   await simulator.move({ ...descent, durationS: 40 });
   keepMoving(pilot, descent);

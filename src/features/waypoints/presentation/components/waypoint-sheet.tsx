@@ -8,6 +8,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { Column } from '@/core/components/layout';
 import { Sheet } from '@/core/components/sheet';
 import { useDisclosure } from '@/core/components/use-disclosure';
+import { useIsShortScreen } from '@/core/components/use-is-short-screen';
 import type { LatLon } from '@/core/geo/coordinates';
 import { t } from '@/core/i18n/translate';
 import { useFormatter } from '@/features/settings/presentation/settings-context';
@@ -19,7 +20,8 @@ import { describeCourse, useBearingTo, useDistanceTo } from '../use-waypoint-cou
 import { useWaypoints } from '../waypoints-context';
 import { RenameDialog } from './rename-dialog';
 
-const DETENTS = [0.68, 1];
+/** The first detent shows both main actions, and as much of the map as that leaves. */
+const DETENTS = { short: [0.68, 1], tall: [0.6, 1] };
 
 interface WaypointSheetProps {
   readonly waypointId: string;
@@ -42,6 +44,7 @@ export function WaypointSheet(props: WaypointSheetProps) {
   const { waypointId, renderExtras, activeDetails, topInset, onClose } = props;
   const waypoint = useWaypoints().find(({ id }) => id === waypointId);
   const { toggleActive, deleteWaypoint } = useWaypointActions();
+  const isShort = useIsShortScreen();
   const renameDialog = useDisclosure();
   const description = useDescription(waypoint?.position ?? null);
   useEffect(() => {
@@ -59,7 +62,7 @@ export function WaypointSheet(props: WaypointSheetProps) {
         actions={
           <IconButton icon={Pencil} label={t('waypoints.rename')} onPress={renameDialog.open} />
         }
-        detents={DETENTS}
+        detents={isShort ? DETENTS.short : DETENTS.tall}
         initialDetentIndex={0}
       >
         <Column gap="md">
