@@ -1,8 +1,8 @@
 import type { MapLine, MapPolygon } from './map-scene';
 
 export const MAP_BACKGROUND_COLOR = '#E9E7E1';
-/** Covers the tiles of a dimmed scene. */
-export const DIMMING_COLOR = 'rgba(0, 22, 56, 0.67)';
+/** Covers the tiles of a dimmed scene, lightly enough to leave roads and fields legible. */
+export const DIMMING_COLOR = 'rgba(0, 22, 56, 0.52)';
 /** What an outline adds to the width of its line, both sides together. */
 export const OUTLINE_EXTRA_WIDTH = 3;
 /** The lengths of a dash and a gap, in multiples of the line's width. */
