@@ -7,9 +7,6 @@ import { closeSheet, openSteerSheet } from '../support/steering';
 import { addWaypoint, createTeam, findMemberMarker } from '../support/team';
 import { expect, scene } from './scene';
 
-/** Injected traffic is visible to later scenes too. */
-const BRIEF = { lifetimeS: 60 };
-
 /** Moves in real time, so that the position stays fresh during the captures. */
 function keepMoving(
   { simulator }: Device,
@@ -51,7 +48,6 @@ scene('map with everything at once', async ({ openClient, capture }) => {
   await simulator.stop();
   const descent = { speedMps: 5, climbMps: -1.2, courseDeg: 82 };
   await injectTraffic(pilot, {
-    ...BRIEF,
     category: 'glider',
     eastM: 1200,
     northM: 900,
@@ -62,7 +58,6 @@ scene('map with everything at once', async ({ openClient, capture }) => {
   await capture('map-full-descent');
 
   await injectTraffic(pilot, {
-    ...BRIEF,
     category: 'heli',
     callsign: 'CHX1',
     eastM: 450,

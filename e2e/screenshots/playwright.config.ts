@@ -8,4 +8,6 @@ export default defineConfig({
   outputDir: '../../test-results',
   globalSetup: '../support/global-setup.ts',
   timeout: 600_000,
+  // Scenes share the launch site, and would see each other's injected traffic.
+  workers: 1,
 });

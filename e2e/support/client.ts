@@ -33,6 +33,8 @@ export interface Device {
   setServerReachable(isReachable: boolean): void;
   /** Restarts the app at `path`, by default the current route. Stored data survives. */
   reload(path?: string): Promise<void>;
+  /** Run when the device closes, to undo what it changed for other tests. */
+  readonly cleanups: (() => Promise<unknown>)[];
   close(): Promise<void>;
 }
 
@@ -73,6 +75,7 @@ export async function openDevice(
   const page = await context.newPage();
   const simulator = createRemoteSimulator(page);
   const pageErrors: Error[] = [];
+  const cleanups: Device['cleanups'] = [];
   page.on('pageerror', (error) => pageErrors.push(error));
 
   async function loadApp(path: string): Promise<void> {
@@ -89,6 +92,7 @@ export async function openDevice(
     page,
     simulator,
     pageErrors,
+    cleanups,
     async setOffline(isOffline) {
       proxy.setBlocked(isOffline);
       // Cached tiles would hide a missing offline region.
@@ -101,6 +105,7 @@ export async function openDevice(
       await loadApp(path);
     },
     async close() {
+      for (const cleanup of cleanups) await cleanup();
       await context.close();
       await proxy.close();
     },

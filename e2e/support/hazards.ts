@@ -39,19 +39,20 @@ export async function pickFile({ simulator }: Client, name: string, text: string
   await simulator.setPickedFiles([{ name, base64: Buffer.from(text).toString('base64') }]);
 }
 
-/** Adds an aircraft to the server's traffic, relative to the client. Other tests see it too. */
+/** Adds an aircraft to the server's traffic, relative to the client. Other tests see it until this one ends. */
 export async function injectTraffic(
-  { api, simulator }: Client,
+  { api, simulator, cleanups }: Client,
   target: InjectedTarget
 ): Promise<void> {
   const { eastM, northM, aboveM = 0, ...properties } = target;
   const own = await simulator.getPosition();
-  await api.post('/dev/traffic', {
+  const { data } = await api.post<{ icao24: string }>('/dev/traffic', {
     lifetimeS: TARGET_LIFETIME_S,
     ...properties,
     ...offsetPosition(own, eastM, northM),
     pressureAltitudeM: own.altitudeMslM + aboveM,
   });
+  cleanups.push(() => api.delete(`/dev/traffic/${data.icao24}`));
 }
 
 /** Taps the visible map at fractions of its width and height. */
